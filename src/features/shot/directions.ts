@@ -1,0 +1,29 @@
+import {translate} from '@/i18n';
+import type {AngleName} from '@/types/shot';
+import {formatAngle} from '@/utils/format';
+
+type SignedInputName = AngleName | 'attackDeg';
+
+/** The golfer's word for the sign of angleDeg: "open", "out-to-in", "level". */
+export function describeDirection(
+  name: SignedInputName,
+  angleDeg: number,
+): string {
+  if (angleDeg === 0) {
+    return translate(`shot.direction.${name}.zero`);
+  }
+  return translate(
+    `shot.direction.${name}.${angleDeg > 0 ? 'positive' : 'negative'}`,
+  );
+}
+
+/** "3.0° open", or "square" for 0. */
+export function describeAngle(name: SignedInputName, angleDeg: number): string {
+  const direction = describeDirection(name, angleDeg);
+  return angleDeg === 0 ? direction : `${formatAngle(angleDeg)} ${direction}`;
+}
+
+/** "right" or "left" for a nonzero lateralValue in the range's frame. */
+export function describeSide(lateralValue: number): string {
+  return translate(lateralValue > 0 ? 'shot.side.right' : 'shot.side.left');
+}

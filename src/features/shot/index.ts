@@ -1,0 +1,18 @@
+export {describeCause} from './cause';
+export {createClubInputs} from './clubInputs';
+export {describeDifference} from './comparison';
+export {describeAngle, describeDirection, describeSide} from './directions';
+export {
+  computeDispersion,
+  FACE_ERROR_DEG,
+  SPEED_ERROR_PERCENT,
+} from './dispersion';
+export {computeExtents, type Extents, getGroundDistance} from './extents';
+export {getLateralSign} from './handedness';
+export {
+  getShot,
+  isFiniteResult,
+  isVeryLowLaunch,
+  simulateCoarseFlight,
+  simulateShot,
+} from './simulateShot';

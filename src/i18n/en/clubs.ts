@@ -1,0 +1,15 @@
+export const clubs = {
+  driver: 'Driver',
+  '3w': '3-Wood',
+  '5w': '5-Wood',
+  '4i': '4-Iron',
+  '5i': '5-Iron',
+  '6i': '6-Iron',
+  '7i': '7-Iron',
+  '8i': '8-Iron',
+  '9i': '9-Iron',
+  pw: 'PW',
+  gw: 'GW',
+  sw: 'SW',
+  lw: 'LW',
+};

@@ -1,0 +1,18 @@
+export const inputs = {
+  name: {
+    faceDeg: 'Face angle',
+    pathDeg: 'Swing path',
+    loftDeg: 'Loft',
+    attackDeg: 'Attack angle',
+    ballSpeedMph: 'Ball speed',
+    spinRpm: 'Spin',
+  },
+  caption: {
+    faceDeg: 'Face · {{direction}}',
+    pathDeg: 'Path · {{direction}}',
+    loftDeg: 'At impact · launches at {{launch}}',
+    attackDeg: 'Hitting {{direction}}',
+    ballSpeedMph: 'Club speed ≈ {{speed}}',
+    spinRpm: 'Total',
+  },
+};

@@ -1,0 +1,18 @@
+export const simulator = {
+  view: {top: 'Top-down', side: 'Side'},
+  note: {
+    lowLaunch: 'Very low launch',
+    computeFailed: 'Could not compute this shot',
+  },
+  legend: {
+    ghost: 'Ghost: {{label}}',
+    empty: 'Make a change to compare with this shot',
+    off: 'Ghost is off',
+    pin: 'Pin ghost',
+    unpin: 'Unpin ghost',
+  },
+  action: {
+    ghost: 'Ghost',
+    reset: 'Reset',
+  },
+};

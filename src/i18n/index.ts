@@ -1,0 +1,20 @@
+import {I18n} from 'i18n-js';
+import {en} from './en';
+
+/** The dotted paths of the strings in Tree, such as "units.yards". */
+type StringPaths<Tree> = {
+  [Key in keyof Tree & string]: Tree[Key] extends string
+    ? Key
+    : `${Key}.${StringPaths<Tree[Key]>}`;
+}[keyof Tree & string];
+
+export type TranslationKey = StringPaths<typeof en>;
+
+const i18n = new I18n({en});
+
+export function translate(
+  key: TranslationKey,
+  parameters?: Record<string, string | number>,
+): string {
+  return i18n.t(key, parameters);
+}

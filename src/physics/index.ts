@@ -1,0 +1,6 @@
+export {COARSE_TIME_STEP_S, integrateFlight} from './flight';
+export {
+  computeLaunchConditions,
+  computeStartDirection,
+  MIN_LAUNCH_DEG,
+} from './impact';

@@ -1,0 +1,13 @@
+import type {ClubId, Handedness} from './shot';
+
+export type Units = 'imperial' | 'metric';
+
+export type ChartView = 'top' | 'side';
+
+export interface Settings {
+  handedness: Handedness;
+  units: Units;
+  ghostDefault: boolean;
+  defaultClubId: ClubId;
+  lastView: ChartView;
+}
