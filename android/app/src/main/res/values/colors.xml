@@ -1,5 +1,5 @@
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
-  <color name="colorPrimary">#C91D24</color>
-  <color name="activityBackground">#000000</color>
+  <color name="app_background">#000000</color>
+  <color name="app_primary">#C91D24</color>
+  <color name="app_accent">#FF4C4C</color>
 </resources>
