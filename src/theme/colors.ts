@@ -35,6 +35,8 @@ export const colors = {
   gridLine: 'rgba(255, 255, 255, 0.07)',
   targetLine: 'rgba(255, 255, 255, 0.3)',
   startLine: '#EBDDC3',
+  dispersionFill: 'rgba(255, 255, 255, 0.13)',
+  dispersionOutline: 'rgba(255, 255, 255, 0.45)',
   axisLabel: '#9DB0A4',
   clubHead: '#2E3037',
   clubShaft: '#77797E',

@@ -5,6 +5,9 @@ export const radii = {control: 12, row: 18, panel: 24, pill: 999} as const;
 export const sizes = {
   touchTarget: 44,
   icon: 22,
+  border: 1,
+  header: 48,
+  chartChip: 23,
   /** Upper bound on the width of a single column on a tablet. */
   maxContentWidth: 640,
 } as const;

@@ -15,6 +15,7 @@ export const typography = {
   subheading: {fontFamily: fonts.extraBold, fontSize: 15, lineHeight: 20},
   bodyBold: {fontFamily: fonts.bold, fontSize: 15, lineHeight: 20},
   body: {fontFamily: fonts.regular, fontSize: 15, lineHeight: 21},
+  control: {fontFamily: fonts.extraBold, fontSize: 13, lineHeight: 18},
   label: {fontFamily: fonts.bold, fontSize: 13, lineHeight: 18},
   footnote: {fontFamily: fonts.regular, fontSize: 13, lineHeight: 18},
   caption: {fontFamily: fonts.bold, fontSize: 11, lineHeight: 15},

@@ -45,6 +45,11 @@ export function appendSide(text: string, signedValue: number): string {
   return `${text} ${translate(signedValue > 0 ? 'units.right' : 'units.left')}`;
 }
 
+/** "−20", "12,000" */
+export function formatInteger(value: number): string {
+  return `${value < 0 ? MINUS_SIGN : ''}${formatMagnitude(value)}`;
+}
+
 /** "218 yd" */
 export function formatDistance(distanceM: number, units: Units): string {
   return formatLength(distanceM, DISTANCE_UNITS[units]);

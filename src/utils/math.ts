@@ -17,6 +17,16 @@ export function snapToRange(value: number, range: NumericRange): number {
   return clamp(roundToStep(value, range.step), range.min, range.max);
 }
 
+/** The first item with the lowest score. items must not be empty. */
+export function findMinimum<Item>(
+  items: readonly Item[],
+  getScore: (item: Item) => number,
+): Item {
+  return items.reduce((best, item) =>
+    getScore(item) < getScore(best) ? item : best,
+  );
+}
+
 export function toRadians(angleDeg: number): number {
   return (angleDeg * Math.PI) / 180;
 }

@@ -1,6 +1,7 @@
 import {translate} from '@/i18n';
+import type {Units} from '@/types/settings';
 import type {AngleName} from '@/types/shot';
-import {formatAngle} from '@/utils/format';
+import {formatAngle, formatDistance, roundDistance} from '@/utils/format';
 
 type SignedInputName = AngleName | 'attackDeg';
 
@@ -26,4 +27,15 @@ export function describeAngle(name: SignedInputName, angleDeg: number): string {
 /** "right" or "left" for a nonzero lateralValue in the range's frame. */
 export function describeSide(lateralValue: number): string {
   return translate(lateralValue > 0 ? 'shot.side.right' : 'shot.side.left');
+}
+
+/** "8 yd right of the target line" */
+export function describeFinish(lateralM: number, units: Units): string {
+  if (roundDistance(lateralM, units) === 0) {
+    return translate('charts.description.onLine');
+  }
+  return translate('charts.description.offLine', {
+    distance: formatDistance(lateralM, units),
+    side: describeSide(lateralM),
+  });
 }

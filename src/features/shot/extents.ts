@@ -1,5 +1,6 @@
 import {METERS_PER_YARD} from '@/constants/units';
 import type {GroundPoint, Shot} from '@/types/shot';
+import {getGroundDistance} from './ground';
 
 /** The volume that the charts show: 0 to downrangeM, ±lateralM, 0 to heightM. */
 export interface Extents {
@@ -17,10 +18,6 @@ const MIN_EXTENTS: Extents = {
   lateralM: 20 * METERS_PER_YARD,
   heightM: 1,
 };
-
-export function getGroundDistance({x, y}: GroundPoint): number {
-  return Math.hypot(x, y);
-}
 
 /** Covers every point of both flights, since a curving ball can swing wider than it lands, and the dispersion outline. */
 export function computeExtents(

@@ -1,13 +1,19 @@
 export {describeCause} from './cause';
 export {createClubInputs} from './clubInputs';
 export {describeDifference} from './comparison';
-export {describeAngle, describeDirection, describeSide} from './directions';
+export {
+  describeAngle,
+  describeDirection,
+  describeFinish,
+  describeSide,
+} from './directions';
 export {
   computeDispersion,
   FACE_ERROR_DEG,
   SPEED_ERROR_PERCENT,
 } from './dispersion';
-export {computeExtents, type Extents, getGroundDistance} from './extents';
+export {computeExtents, type Extents} from './extents';
+export {getGroundDistance, getStartLinePoint} from './ground';
 export {getLateralSign} from './handedness';
 export {
   getShot,

@@ -9,6 +9,7 @@ import {
 import type {Flight, Shot, ShotInputs, ShotResult} from '@/types/shot';
 import {toRadians} from '@/utils/math';
 import {getCauseText} from './cause';
+import {getStartLinePoint} from './ground';
 import {getLateralSign} from './handedness';
 import {getShotLabel} from './label';
 
@@ -30,12 +31,14 @@ function computeRangeLaunchConditions(inputs: ShotInputs) {
 export function simulateShot(inputs: ShotInputs): ShotResult {
   const launch = computeRangeLaunchConditions(inputs);
   const flight = integrateFlight(launch);
-  const startLineOffsetM =
-    flight.landingPoint.x * Math.tan(toRadians(launch.startDirDeg));
+  const startLineEnd = getStartLinePoint(
+    launch.startDirDeg,
+    flight.landingPoint.x,
+  );
 
   return {
     ...flight,
-    curveM: flight.lateralM - startLineOffsetM,
+    curveM: flight.lateralM - startLineEnd.y,
     startDirDeg: launch.startDirDeg,
     launchDeg: launch.launchDeg,
     spinAxisDeg: launch.spinAxisDeg,

@@ -10,7 +10,7 @@ export const inputs = {
   caption: {
     faceDeg: 'Face · {{direction}}',
     pathDeg: 'Path · {{direction}}',
-    loftDeg: 'At impact · launches at {{launch}}',
+    loftDeg: 'At impact · launch {{launch}}',
     attackDeg: 'Hitting {{direction}}',
     ballSpeedMph: 'Club speed ≈ {{speed}}',
     spinRpm: 'Total',

@@ -1,0 +1,8 @@
+export {AxisLabels, type AxisTick} from './AxisLabels';
+export {ChartChip} from './ChartChip';
+export {ChartFrame} from './ChartFrame';
+export {ChartLayer} from './ChartLayer';
+export {GhostTrace, ShotTrace} from './FlightTraces';
+export {createGridPath, createLinePath} from './paths';
+export {getTicks} from './ticks';
+export type {ShotChartProps} from './types';

@@ -1,0 +1,21 @@
+import {line} from 'd3-shape';
+import type {ScreenPoint} from '@/types/geometry';
+import type {AxisTick} from './AxisLabels';
+
+const generateLine = line<ScreenPoint>(
+  point => point.x,
+  point => point.y,
+).digits(1);
+
+export function createLinePath(points: ScreenPoint[]): string {
+  return generateLine(points) ?? '';
+}
+
+/** One horizontal line from left to right for each tick. */
+export function createGridPath(
+  ticks: AxisTick[],
+  left: number,
+  right: number,
+): string {
+  return ticks.map(({position}) => `M${left},${position}H${right}`).join('');
+}

@@ -1,0 +1,33 @@
+import type {ColorName} from '@/theme';
+import {Icon, type IconName} from '../Icon';
+import {Text} from '../Text';
+import {Touchable, type TouchableProps} from '../Touchable';
+import {styles} from './styles';
+
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
+  icon: IconName;
+  iconColor?: ColorName;
+  label: string;
+  /** Shows label beneath the icon in this color; without it, label is only for screen readers. */
+  labelColor?: ColorName;
+}
+
+export function IconButton({
+  icon,
+  iconColor,
+  label,
+  labelColor,
+  style,
+  ...props
+}: IconButtonProps) {
+  return (
+    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
+      <Icon name={icon} color={iconColor} />
+      {labelColor && (
+        <Text variant="caption" color={labelColor}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,75 @@
+import {Platform, TextInput, View} from 'react-native';
+import Animated from 'react-native-reanimated';
+import {translate} from '@/i18n';
+import {colors, maxFontScales} from '@/theme';
+import {Text} from '../Text';
+import {StepButton} from './StepButton';
+import {styles} from './styles';
+import type {StepperProps} from './types';
+import {useRejectionFeedback} from './useRejectionFeedback';
+import {useStepperState} from './useStepperState';
+
+// The iOS number pads have no minus key.
+const SIGNED_KEYBOARD_TYPE =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+/** A numeric field between a decrease and an increase button. */
+export function Stepper(props: StepperProps) {
+  const {label, value, range, caption, captionColor, formatValue} = props;
+  const {limitsHint, shakeStyle, showRejection} = useRejectionFeedback(range);
+  const state = useStepperState(props, showRejection);
+  const visibleCaption = limitsHint ?? caption;
+
+  return (
+    <Animated.View testID={`${label} stepper`} style={shakeStyle}>
+      <View
+        ref={state.viewRef}
+        style={[styles.stepper, state.isEditing && styles.editing]}>
+        <StepButton
+          label={label}
+          direction={-1}
+          isDisabled={value <= range.min}
+          onStep={state.onStep}
+          onStepEnd={state.onStepEnd}
+        />
+        <TextInput
+          ref={state.textInputRef}
+          aria-label={translate('common.stepper.field', {name: label})}
+          value={state.draftText ?? formatValue(value)}
+          keyboardType={range.min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+          keyboardAppearance="dark"
+          returnKeyType="done"
+          autoCorrect={false}
+          selectTextOnFocus
+          selectionColor={colors.textSelection}
+          maxFontSizeMultiplier={maxFontScales.content}
+          onFocus={state.onFocus}
+          onChangeText={state.onChangeText}
+          onSubmitEditing={state.onEditingEnd}
+          onBlur={state.onEditingEnd}
+          style={[
+            styles.field,
+            visibleCaption !== undefined && styles.captionedField,
+          ]}
+        />
+        <StepButton
+          label={label}
+          direction={1}
+          isDisabled={value >= range.max}
+          onStep={state.onStep}
+          onStepEnd={state.onStepEnd}
+        />
+        {visibleCaption !== undefined && (
+          <View style={styles.caption}>
+            <Text
+              variant="caption"
+              color={limitsHint ? 'tracer' : captionColor}
+              maxFontSizeMultiplier={maxFontScales.pinned}>
+              {visibleCaption}
+            </Text>
+          </View>
+        )}
+      </View>
+    </Animated.View>
+  );
+}

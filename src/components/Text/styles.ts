@@ -1,0 +1,4 @@
+import {StyleSheet} from 'react-native';
+import {typography} from '@/theme';
+
+export const styles = StyleSheet.create(typography);

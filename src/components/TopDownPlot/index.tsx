@@ -1,0 +1,72 @@
+import type {PropsWithChildren} from 'react';
+import {Path} from 'react-native-svg';
+import {getStartLinePoint} from '@/features/shot';
+import {colors} from '@/theme';
+import type {Size} from '@/types/geometry';
+import type {Units} from '@/types/settings';
+import type {GroundPoint} from '@/types/shot';
+import {ChartLayer, createLinePath, ShotTrace} from '../Chart';
+import {createTopDownScales, type GroundExtents} from './scales';
+import {TopDownGrid} from './TopDownGrid';
+
+export {
+  createTopDownScales,
+  type GroundExtents,
+  MARGIN as TOP_DOWN_MARGIN,
+} from './scales';
+
+/** A flight seen from above. */
+export interface GroundTrack {
+  points: GroundPoint[];
+  landingPoint: GroundPoint;
+  startDirDeg: number;
+}
+
+interface TopDownPlotProps extends PropsWithChildren {
+  track: GroundTrack;
+  extents: GroundExtents;
+  size: Size;
+  units: Units;
+}
+
+/** The fairway, the axes, and one flight with its start line. children are SVG elements drawn beneath the flight. */
+export function TopDownPlot({
+  track,
+  extents,
+  size,
+  units,
+  children,
+}: TopDownPlotProps) {
+  const {toScreenPoint} = createTopDownScales(extents, size);
+  const points = track.points.map(toScreenPoint);
+  const tee = toScreenPoint({x: 0, y: 0});
+  const startLineEnd = toScreenPoint(
+    getStartLinePoint(track.startDirDeg, track.landingPoint.x),
+  );
+
+  return (
+    <>
+      <TopDownGrid
+        downrangeM={extents.downrangeM}
+        lateralM={extents.lateralM}
+        size={size}
+        units={units}
+      />
+      <ChartLayer size={size}>
+        <Path
+          d={createLinePath([...points, startLineEnd])}
+          fill={colors.tracer}
+          fillOpacity={0.14}
+        />
+        <Path
+          d={createLinePath([tee, startLineEnd])}
+          stroke={colors.startLine}
+          strokeWidth={1.5}
+          strokeDasharray="2 4"
+        />
+        {children}
+        <ShotTrace points={points} />
+      </ChartLayer>
+    </>
+  );
+}
