@@ -1,0 +1,22 @@
+import {getShot} from '@/features/shot';
+import type {Shot} from '@/types/shot';
+import type {RootState} from '../store';
+
+export const selectInputs = (state: RootState) => state.session.inputs;
+export const selectClubId = (state: RootState) => state.session.inputs.clubId;
+export const selectIsGhostOn = (state: RootState) => state.session.isGhostOn;
+
+export function selectHasComputeFailed({session}: RootState): boolean {
+  return session.inputs !== session.validInputs;
+}
+
+export function selectCurrentShot({session}: RootState): Shot {
+  return getShot(session.validInputs);
+}
+
+/** The visible ghost: null while the ghost is off and before the first commit. */
+export function selectGhostShot({session}: RootState): Shot | null {
+  return session.isGhostOn && session.ghostInputs
+    ? getShot(session.ghostInputs)
+    : null;
+}

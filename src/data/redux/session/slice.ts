@@ -1,0 +1,69 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+import {DEFAULT_SETTINGS} from '@/constants/settings';
+import {createClubInputs, getShot, isFiniteResult} from '@/features/shot';
+import type {Settings} from '@/types/settings';
+import type {InputName, ShotInputs} from '@/types/shot';
+
+interface SessionState {
+  /** The values in the controls. */
+  inputs: ShotInputs;
+  /** The latest inputs with a finite result; the charts and the result card show these. */
+  validInputs: ShotInputs;
+  /** validInputs at the last commit; the next commit moves them to ghostInputs. */
+  committedInputs: ShotInputs;
+  ghostInputs: ShotInputs | null;
+  isGhostOn: boolean;
+}
+
+function createSessionState(settings: Settings): SessionState {
+  const inputs = createClubInputs(settings.defaultClubId, settings.handedness);
+  return {
+    inputs,
+    validInputs: inputs,
+    committedInputs: inputs,
+    ghostInputs: null,
+    isGhostOn: settings.ghostDefault,
+  };
+}
+
+function applyInputs(state: SessionState, inputs: ShotInputs): void {
+  if (shallowEqual(state.inputs, inputs)) {
+    return;
+  }
+  state.inputs = inputs;
+  if (isFiniteResult(getShot(inputs).result)) {
+    state.validInputs = inputs;
+  }
+}
+
+function commitValidInputs(state: SessionState): void {
+  if (shallowEqual(state.validInputs, state.committedInputs)) {
+    return;
+  }
+  state.ghostInputs = state.committedInputs;
+  state.committedInputs = state.validInputs;
+}
+
+const sessionSlice = createSlice({
+  name: 'session',
+  initialState: createSessionState(DEFAULT_SETTINGS),
+  reducers: {
+    setInput(state, action: PayloadAction<{name: InputName; value: number}>) {
+      const {name, value} = action.payload;
+      applyInputs(state, {...state.inputs, [name]: value});
+    },
+    commitInput: commitValidInputs,
+    replaceInputs(state, action: PayloadAction<ShotInputs>) {
+      applyInputs(state, action.payload);
+      commitValidInputs(state);
+    },
+    toggleGhost(state) {
+      state.isGhostOn = !state.isGhostOn;
+    },
+  },
+});
+
+export const {setInput, commitInput, replaceInputs, toggleGhost} =
+  sessionSlice.actions;
+export const sessionReducer = sessionSlice.reducer;

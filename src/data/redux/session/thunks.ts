@@ -1,0 +1,30 @@
+import {createClubInputs} from '@/features/shot';
+import type {ClubId} from '@/types/shot';
+import {selectSettings} from '../settings/selectors';
+import type {AppThunk} from '../store';
+import {selectClubId, selectInputs} from './selectors';
+import {replaceInputs} from './slice';
+
+/** Loads the preset of clubId and keeps faceDeg, pathDeg and handedness. */
+export function changeClub(clubId: ClubId): AppThunk {
+  return (dispatch, getState) => {
+    const {faceDeg, pathDeg, handedness} = selectInputs(getState());
+    dispatch(
+      replaceInputs({
+        ...createClubInputs(clubId, handedness),
+        faceDeg,
+        pathDeg,
+      }),
+    );
+  };
+}
+
+/** Reloads the current club's preset with the handedness from the settings. */
+export function resetShot(): AppThunk {
+  return (dispatch, getState) => {
+    const {handedness} = selectSettings(getState());
+    dispatch(
+      replaceInputs(createClubInputs(selectClubId(getState()), handedness)),
+    );
+  };
+}

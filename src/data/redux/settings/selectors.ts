@@ -1,0 +1,5 @@
+import type {RootState} from '../store';
+
+export const selectSettings = (state: RootState) => state.settings;
+export const selectUnits = (state: RootState) => state.settings.units;
+export const selectView = (state: RootState) => state.settings.lastView;

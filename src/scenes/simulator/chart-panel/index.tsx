@@ -1,0 +1,41 @@
+import {Panel} from '@/components/Panel';
+import {MaxFontScaleContext} from '@/components/Text';
+import {translate} from '@/i18n';
+import type {Size} from '@/types/geometry';
+import {GhostLegend} from '../ghost-legend';
+import {SideChart} from '../side-chart';
+import {TopDownChart} from '../top-down-chart';
+import {useChartPanelViewModel} from './useChartPanelViewModel';
+
+const CHARTS = {top: TopDownChart, side: SideChart};
+
+interface ChartPanelProps {
+  size: Size;
+}
+
+export function ChartPanel({size}: ChartPanelProps) {
+  const {view, shot, ghost, units, notes, isGhostOn} = useChartPanelViewModel();
+  const Chart = CHARTS[view];
+
+  return (
+    <MaxFontScaleContext value={1}>
+      <Panel>
+        <Chart
+          shot={shot}
+          ghost={ghost}
+          units={units}
+          notes={notes}
+          size={size}
+        />
+        <GhostLegend
+          shot={shot}
+          ghost={ghost}
+          units={units}
+          placeholder={translate(
+            isGhostOn ? 'simulator.legend.empty' : 'simulator.legend.off',
+          )}
+        />
+      </Panel>
+    </MaxFontScaleContext>
+  );
+}

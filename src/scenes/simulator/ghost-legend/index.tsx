@@ -1,0 +1,58 @@
+import {View} from 'react-native';
+import Svg, {Line} from 'react-native-svg';
+import {RichText} from '@/components/RichText';
+import {Text} from '@/components/Text';
+import {describeDifference} from '@/features/shot';
+import {translate} from '@/i18n';
+import {colors} from '@/theme';
+import type {Units} from '@/types/settings';
+import type {Shot} from '@/types/shot';
+import {styles} from './styles';
+
+const DASH_SAMPLE = (
+  <Svg width={20} height={2}>
+    <Line
+      x2={20}
+      y1={1}
+      y2={1}
+      stroke={colors.ghost}
+      strokeWidth={2}
+      strokeDasharray="5 2.5"
+    />
+  </Svg>
+);
+
+interface GhostLegendProps {
+  shot: Shot;
+  ghost: Shot | null;
+  units: Units;
+  /** Shown when ghost is null. */
+  placeholder?: string;
+}
+
+export function GhostLegend({
+  shot,
+  ghost,
+  units,
+  placeholder,
+}: GhostLegendProps) {
+  return (
+    <View style={styles.legend}>
+      {DASH_SAMPLE}
+      <View accessible style={styles.texts}>
+        <Text variant="caption" color="ghost">
+          {ghost
+            ? translate('simulator.legend.ghost', {label: ghost.result.label})
+            : placeholder}
+        </Text>
+        {ghost && (
+          <RichText
+            variant="caption"
+            color="textSecondary"
+            parts={describeDifference(shot.result, ghost.result, units)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import {useAppDispatch, useAppSelector} from '@/data/redux/hooks';
+import {selectView, updateSettings} from '@/data/redux/settings';
+import type {ChartView} from '@/types/settings';
+
+export function useHeaderViewModel() {
+  const dispatch = useAppDispatch();
+
+  return {
+    view: useAppSelector(selectView),
+    onChangeView: (view: ChartView) =>
+      dispatch(updateSettings({lastView: view})),
+  };
+}

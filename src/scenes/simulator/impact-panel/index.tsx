@@ -1,0 +1,31 @@
+import {View} from 'react-native';
+import {Panel} from '@/components/Panel';
+import {AngleControl} from './AngleControl';
+import {DraggableDiagram} from './DraggableDiagram';
+import {styles} from './styles';
+
+const DIAGRAM_WIDTH_SHARE = 0.45;
+const STACKED_DIAGRAM_SIZE = 190;
+
+interface ImpactPanelProps {
+  width: number;
+  isStacked: boolean;
+}
+
+export function ImpactPanel({width, isStacked}: ImpactPanelProps) {
+  return (
+    <Panel style={isStacked ? styles.stackedPanel : styles.panel}>
+      <DraggableDiagram
+        size={
+          isStacked
+            ? STACKED_DIAGRAM_SIZE
+            : Math.round(width * DIAGRAM_WIDTH_SHARE)
+        }
+      />
+      <View style={isStacked ? styles.stackedControls : styles.controls}>
+        <AngleControl name="faceDeg" color="face" />
+        <AngleControl name="pathDeg" color="path" />
+      </View>
+    </Panel>
+  );
+}

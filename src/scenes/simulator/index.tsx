@@ -1,0 +1,54 @@
+import {ScrollView, View} from 'react-native';
+import {FormScrollView} from '@/components/FormScrollView';
+import {breakpoints} from '@/theme';
+import {ActionBar} from './action-bar';
+import {ChartPanel} from './chart-panel';
+import {ClubRow} from './club-row';
+import {SimulatorHeader} from './header';
+import {ImpactPanel} from './impact-panel';
+import {LaunchPanel} from './launch-panel';
+import {CurrentResultCard} from './result-card';
+import {styles} from './styles';
+import {useSimulatorViewModel} from './useSimulatorViewModel';
+
+/** Lays out the parts. Each part reads the store itself, so a change re-renders only the parts that show it. */
+export function SimulatorScene() {
+  const {
+    isTablet,
+    chartSize,
+    outputPanelWidth,
+    inputPanelWidth,
+    fontScale,
+    keyboardHeight,
+    topInset,
+  } = useSimulatorViewModel();
+  const isStacked = inputPanelWidth / fontScale < breakpoints.rowTextWidth;
+  const resultCard = (
+    <CurrentResultCard textWidth={outputPanelWidth / fontScale} />
+  );
+
+  return (
+    <View style={[styles.scene, {paddingTop: topInset}]}>
+      <SimulatorHeader />
+      <View style={[styles.body, isTablet && styles.tabletBody]}>
+        <View style={[styles.outputs, {width: outputPanelWidth}]}>
+          {chartSize && <ChartPanel size={chartSize} />}
+          {isTablet && (
+            <ScrollView alwaysBounceVertical={false}>{resultCard}</ScrollView>
+          )}
+        </View>
+        <FormScrollView
+          keyboardHeight={keyboardHeight}
+          contentStyle={styles.inputs}>
+          {!isTablet && <View style={styles.panels}>{resultCard}</View>}
+          <ClubRow />
+          <View style={styles.panels}>
+            <ImpactPanel width={inputPanelWidth} isStacked={isStacked} />
+            <LaunchPanel />
+          </View>
+        </FormScrollView>
+      </View>
+      <ActionBar />
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+import {StyleSheet} from 'react-native';
+import {colors, spacing} from '@/theme';
+
+export const styles = StyleSheet.create({
+  scene: {backgroundColor: colors.background, flex: 1},
+  body: {flex: 1},
+  tabletBody: {flexDirection: 'row'},
+  outputs: {gap: spacing.sm, marginBottom: spacing.sm, marginLeft: spacing.md},
+  inputs: {paddingBottom: spacing.sm},
+  panels: {gap: spacing.sm, paddingHorizontal: spacing.md},
+});

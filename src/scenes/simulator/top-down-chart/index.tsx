@@ -1,0 +1,69 @@
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {Path} from 'react-native-svg';
+import {
+  ChartChip,
+  ChartFrame,
+  createLinePath,
+  GhostTrace,
+  type ShotChartProps,
+} from '@/components/Chart';
+import {createTopDownScales, TopDownPlot} from '@/components/TopDownPlot';
+import {
+  computeDispersion,
+  computeExtents,
+  describeFinish,
+} from '@/features/shot';
+import {translate} from '@/i18n';
+import {colors} from '@/theme';
+import type {Units} from '@/types/settings';
+import {formatDistance, formatOffset, roundDistance} from '@/utils/format';
+import {DispersionCaption} from './DispersionCaption';
+import {styles} from './styles';
+
+function describeCurve(curveM: number, units: Units): string {
+  return roundDistance(curveM, units) === 0
+    ? translate('charts.noCurve')
+    : translate('charts.curve', {offset: formatOffset(curveM, units)});
+}
+
+export function TopDownChart({
+  shot,
+  ghost,
+  units,
+  size,
+  notes,
+}: ShotChartProps) {
+  const {result} = shot;
+  const dispersion = useMemo(() => computeDispersion(shot), [shot]);
+  const extents = computeExtents(shot, ghost, dispersion);
+  const {toScreenPoint} = createTopDownScales(extents, size);
+  const description = translate('charts.description.top', {
+    label: result.label,
+    carry: formatDistance(result.carryM, units),
+    finish: describeFinish(result.lateralM, units),
+  });
+
+  return (
+    <ChartFrame size={size} description={description} notes={notes}>
+      <TopDownPlot track={result} extents={extents} size={size} units={units}>
+        <Path
+          testID="dispersion"
+          d={`${createLinePath(dispersion.map(toScreenPoint))}Z`}
+          fill={colors.dispersionFill}
+          stroke={colors.dispersionOutline}
+        />
+        {ghost && (
+          <GhostTrace points={ghost.result.points.map(toScreenPoint)} />
+        )}
+      </TopDownPlot>
+      <DispersionCaption chartHeight={size.height} />
+      <View style={styles.chips}>
+        {notes.map(note => (
+          <ChartChip key={note} text={note} />
+        ))}
+        <ChartChip text={describeCurve(result.curveM, units)} />
+      </View>
+    </ChartFrame>
+  );
+}
