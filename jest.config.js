@@ -26,6 +26,7 @@ const sharedConfig = {
   // A global lookup in Jest's sandbox is slow enough to dominate the integrator.
   sandboxInjectedGlobals: ['Math'],
   moduleNameMapper: {'^@/(.*)$': '<rootDir>/src/$1'},
+  transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',
@@ -58,6 +59,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'logic',
+      transform: {'\\.(m?js|ts)$': 'babel-jest'},
       testMatch: LOGIC_DIRECTORIES.map(
         directory => `${directory}**/*.test.{js,ts}`,
       ),

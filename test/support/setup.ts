@@ -1,0 +1,6 @@
+import {setUpTests} from 'react-native-reanimated';
+
+setUpTests();
+jest.useFakeTimers();
+
+afterEach(() => jest.clearAllMocks());

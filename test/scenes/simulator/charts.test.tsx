@@ -1,0 +1,65 @@
+import {render, screen} from '@testing-library/react-native';
+import {SideChart} from '@/scenes/simulator/side-chart';
+import {TopDownChart} from '@/scenes/simulator/top-down-chart';
+import {assertProperty, inputsArbitrary} from '../../support/arbitraries';
+import {createShot} from '../../support/shots';
+import {findClippedPoints} from '../../support/simulator';
+
+const CHART_PROPS = {
+  units: 'imperial',
+  size: {width: 294, height: 156},
+  notes: [],
+  ghost: null,
+};
+
+it.each([
+  ['top-down', TopDownChart, ['shot-trace', 'ghost-trace', 'dispersion']],
+  ['side', SideChart, ['shot-trace', 'ghost-trace']],
+])(
+  'keeps every shot and ghost inside the %s chart',
+  (_name, Chart, traceTestIDs) => {
+    assertProperty(inputsArbitrary, inputsArbitrary, (inputs, ghostInputs) => {
+      render(
+        <Chart
+          {...CHART_PROPS}
+          shot={createShot(inputs)}
+          ghost={createShot(ghostInputs)}
+        />,
+      );
+
+      expect(findClippedPoints(traceTestIDs)).toEqual([]);
+      screen.unmount();
+    });
+  },
+);
+
+it('describes the top-down chart in one sentence', () => {
+  render(<TopDownChart {...CHART_PROPS} shot={createShot({faceDeg: 3})} />);
+
+  expect(screen.getByRole('img')).toHaveAccessibleName(
+    'Top-down view: Push-Fade, carrying 264 yd and finishing 40 yd right of the target line.',
+  );
+});
+
+it('measures the curve figure from the start line', () => {
+  render(
+    <TopDownChart
+      {...CHART_PROPS}
+      shot={createShot({faceDeg: 5, pathDeg: 5})}
+    />,
+  );
+
+  expect(screen.getByText('No curve')).toBeOnTheScreen();
+});
+
+it.each([
+  ['imperial', /Apex 88 ftCarry 269 ydDescent 36°/],
+  ['metric', /Apex 27 mCarry 246 mDescent 36°/],
+])(
+  'marks apex, carry and descent on the side chart in %s units',
+  (units, expectedText) => {
+    render(<SideChart {...CHART_PROPS} units={units} shot={createShot()} />);
+
+    expect(screen.getByRole('img')).toHaveTextContent(expectedText);
+  },
+);
