@@ -2,7 +2,7 @@ import {toRadians} from '@/utils/math';
 import type {LaunchConditions} from './impact';
 import type {DerivativeFunction} from './rungeKutta';
 
-export const GRAVITY_MPS2 = 9.81;
+const GRAVITY_MPS2 = 9.81;
 const BALL_MASS_KG = 0.04593;
 const BALL_RADIUS_M = 0.04267 / 2;
 const AIR_DENSITY_KG_PER_M3 = 1.225;
