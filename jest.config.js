@@ -10,10 +10,14 @@ const TRANSFORMED_PACKAGES = [
   'd3-',
   'immer',
   'internmap',
+  'p-limit',
+  'p-timeout',
+  'react-error-boundary',
   'react-redux',
   'standard-navigation',
   'three',
   'uuid',
+  'yocto-queue',
 ];
 
 /** Tests of code that does not depend on the platform; they run once. */

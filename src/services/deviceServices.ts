@@ -1,6 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {getCountry, usesMetricSystem} from 'react-native-localize';
 import {haptics} from './haptics';
 import {keyboard} from './keyboard';
 import type {Services} from './types';
 
 /** Imported only by index.js, since the adapters need their native modules. */
-export const deviceServices: Services = {haptics, keyboard};
+export const deviceServices: Services = {
+  haptics,
+  keyboard,
+  locale: {getCountry, usesMetricSystem},
+  storage: AsyncStorage,
+};

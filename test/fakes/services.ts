@@ -1,9 +1,16 @@
 import {createFakeKeyboard} from './keyboard';
+import {createMemoryStorage} from './memoryStorage';
+
+export function createFakeLocale(country, isMetric) {
+  return {getCountry: () => country, usesMetricSystem: () => isMetric};
+}
 
 export function createFakeServices(overrides = {}) {
   return {
     haptics: {playTick: jest.fn()},
     keyboard: createFakeKeyboard(),
+    locale: createFakeLocale('US', false),
+    storage: createMemoryStorage(),
     ...overrides,
   };
 }

@@ -1,4 +1,4 @@
-import {act, render, userEvent} from '@testing-library/react-native';
+import {act, render, screen, userEvent} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import App from '../../App';
@@ -27,4 +27,10 @@ export async function renderApp({
   );
   await advanceTime(100);
   return {services, user: userEvent.setup()};
+}
+
+export async function relaunchApp(services) {
+  await advanceTime(100);
+  screen.unmount();
+  return renderApp(services);
 }

@@ -1,7 +1,14 @@
 import {translate} from '@/i18n';
 import type {Units} from '@/types/settings';
-import type {AngleName} from '@/types/shot';
-import {formatAngle, formatDistance, roundDistance} from '@/utils/format';
+import type {AngleName, ShotInputs} from '@/types/shot';
+import type {TextPart} from '@/types/text';
+import {
+  formatAngle,
+  formatDistance,
+  formatSignedAngle,
+  roundDistance,
+} from '@/utils/format';
+import {parseTextParts} from '@/utils/textParts';
 
 type SignedInputName = AngleName | 'attackDeg';
 
@@ -22,6 +29,16 @@ export function describeDirection(
 export function describeAngle(name: SignedInputName, angleDeg: number): string {
   const direction = describeDirection(name, angleDeg);
   return angleDeg === 0 ? direction : `${formatAngle(angleDeg)} ${direction}`;
+}
+
+/** "Face −1.5°  Path −4.0°" */
+export function describeAngles({faceDeg, pathDeg}: ShotInputs): TextPart[] {
+  return parseTextParts(
+    translate('shot.angles', {
+      face: formatSignedAngle(faceDeg),
+      path: formatSignedAngle(pathDeg),
+    }),
+  );
 }
 
 /** "right" or "left" for a nonzero lateralValue in the range's frame. */

@@ -3,6 +3,7 @@ export {createClubInputs} from './clubInputs';
 export {describeDifference} from './comparison';
 export {
   describeAngle,
+  describeAngles,
   describeDirection,
   describeFinish,
   describeSide,
@@ -15,6 +16,7 @@ export {
 export {computeExtents, type Extents} from './extents';
 export {getGroundDistance, getStartLinePoint} from './ground';
 export {getLateralSign} from './handedness';
+export {getShotLabel} from './label';
 export {
   getShot,
   isFiniteResult,

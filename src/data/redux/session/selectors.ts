@@ -1,6 +1,6 @@
 import {getShot} from '@/features/shot';
 import type {Shot} from '@/types/shot';
-import type {RootState} from '../store';
+import type {RootState} from '../types';
 
 export const selectInputs = (state: RootState) => state.session.inputs;
 export const selectClubId = (state: RootState) => state.session.inputs.clubId;

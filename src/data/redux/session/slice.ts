@@ -4,8 +4,9 @@ import {DEFAULT_SETTINGS} from '@/constants/settings';
 import {createClubInputs, getShot, isFiniteResult} from '@/features/shot';
 import type {Settings} from '@/types/settings';
 import type {InputName, ShotInputs} from '@/types/shot';
+import {updateSettings} from '../settings/slice';
 
-interface SessionState {
+export interface SessionState {
   /** The values in the controls. */
   inputs: ShotInputs;
   /** The latest inputs with a finite result; the charts and the result card show these. */
@@ -49,6 +50,8 @@ const sessionSlice = createSlice({
   name: 'session',
   initialState: createSessionState(DEFAULT_SETTINGS),
   reducers: {
+    startSession: (_state, action: PayloadAction<Settings>) =>
+      createSessionState(action.payload),
     setInput(state, action: PayloadAction<{name: InputName; value: number}>) {
       const {name, value} = action.payload;
       applyInputs(state, {...state.inputs, [name]: value});
@@ -62,8 +65,17 @@ const sessionSlice = createSlice({
       state.isGhostOn = !state.isGhostOn;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(updateSettings, (state, {payload: {handedness}}) => {
+      // A change of handedness mirrors the shot and the ghost; it is not a commit.
+      if (handedness) {
+        applyInputs(state, {...state.inputs, handedness});
+        state.committedInputs = state.validInputs;
+        state.ghostInputs &&= {...state.ghostInputs, handedness};
+      }
+    }),
 });
 
-export const {setInput, commitInput, replaceInputs, toggleGhost} =
+export const {startSession, setInput, commitInput, replaceInputs, toggleGhost} =
   sessionSlice.actions;
 export const sessionReducer = sessionSlice.reducer;

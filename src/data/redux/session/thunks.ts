@@ -1,9 +1,9 @@
 import {createClubInputs} from '@/features/shot';
 import type {ClubId} from '@/types/shot';
 import {selectSettings} from '../settings/selectors';
-import type {AppThunk} from '../store';
+import type {AppThunk} from '../types';
 import {selectClubId, selectInputs} from './selectors';
-import {replaceInputs} from './slice';
+import {replaceInputs, startSession} from './slice';
 
 /** Loads the preset of clubId and keeps faceDeg, pathDeg and handedness. */
 export function changeClub(clubId: ClubId): AppThunk {
@@ -26,5 +26,12 @@ export function resetShot(): AppThunk {
     dispatch(
       replaceInputs(createClubInputs(selectClubId(getState()), handedness)),
     );
+  };
+}
+
+/** Starts a new session from the settings, as at launch. */
+export function restartSession(): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(startSession(selectSettings(getState())));
   };
 }

@@ -1,4 +1,4 @@
-import type {RootState} from '../store';
+import type {RootState} from '../types';
 
 export const selectSettings = (state: RootState) => state.settings;
 export const selectUnits = (state: RootState) => state.settings.units;

@@ -1,0 +1,3 @@
+export * from './selectors';
+export {markHistoryUnreadable} from './slice';
+export * from './thunks';

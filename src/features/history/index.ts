@@ -1,0 +1,6 @@
+export {getHistoryFullMessage} from './capacity';
+export {
+  createSavedShot,
+  getDefaultShotName,
+  renameSavedShot,
+} from './savedShot';
