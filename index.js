@@ -1,4 +1,6 @@
 import {registerRootComponent} from 'expo';
+// Defines crypto.getRandomValues, which uuid needs and Hermes lacks.
+import 'react-native-get-random-values';
 import {
   initialWindowMetrics,
   SafeAreaProvider,

@@ -1,9 +1,11 @@
 import './preview.css';
 import {registerRootComponent} from 'expo';
 import {useFonts} from 'expo-font';
+import {getCountry, usesMetricSystem} from 'react-native-localize';
 import App from '../App';
 import {DeviceFrame} from './DeviceFrame';
 import {keyboard} from './keyboard';
+import {storage} from './storage';
 
 const FONTS = {
   'Nunito-Regular': require('../src/assets/fonts/Nunito-Regular.ttf'),
@@ -16,6 +18,8 @@ const FONTS = {
 const previewServices = {
   haptics: {playTick() {}},
   keyboard,
+  locale: {getCountry, usesMetricSystem},
+  storage,
 };
 
 function PreviewApp() {

@@ -53,14 +53,32 @@ async function performDrag(page, start, translation) {
   await page.mouse.up();
 }
 
+function getRow(page, rowIndex) {
+  return page.getByTestId('shot-row').nth(rowIndex);
+}
+
+async function swipeRow(page, rowIndex) {
+  await performDrag(page, await getPoint(getRow(page, rowIndex), 0.8), {
+    x: -170,
+  });
+}
+
+async function pressSwipeAction(page, rowIndex, label) {
+  await swipeRow(page, rowIndex);
+  await page.getByLabel(label, {exact: true}).nth(rowIndex).click();
+}
+
 module.exports = {
   enterValues,
   getControl,
   getField,
   getPoint,
+  getRow,
   getSlider,
   openApp,
   performDrag,
   pressControls,
+  pressSwipeAction,
   startDrag,
+  swipeRow,
 };

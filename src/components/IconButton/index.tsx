@@ -1,4 +1,4 @@
-import type {ColorName} from '@/theme';
+import {type ColorName, maxFontScales} from '@/theme';
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
 import {Touchable, type TouchableProps} from '../Touchable';
@@ -24,7 +24,10 @@ export function IconButton({
     <Touchable aria-label={label} style={[styles.button, style]} {...props}>
       <Icon name={icon} color={iconColor} />
       {labelColor && (
-        <Text variant="caption" color={labelColor}>
+        <Text
+          variant="caption"
+          color={labelColor}
+          maxFontSizeMultiplier={maxFontScales.pinned}>
           {label}
         </Text>
       )}

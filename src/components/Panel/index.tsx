@@ -1,6 +1,16 @@
 import {View, type ViewProps} from 'react-native';
 import {styles} from './styles';
 
-export function Panel({style, ...props}: ViewProps) {
-  return <View style={[styles.panel, style]} {...props} />;
+interface PanelProps extends ViewProps {
+  /** A sheet has the panel color itself, so a panel on it is darker. */
+  isOnSheet?: boolean;
+}
+
+export function Panel({isOnSheet = false, style, ...props}: PanelProps) {
+  return (
+    <View
+      style={[styles.panel, isOnSheet && styles.onSheet, style]}
+      {...props}
+    />
+  );
 }

@@ -9,4 +9,5 @@ export const styles = StyleSheet.create({
     borderWidth: sizes.border,
     overflow: 'hidden',
   },
+  onSheet: {backgroundColor: colors.chrome},
 });

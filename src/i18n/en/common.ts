@@ -1,5 +1,8 @@
 export const common = {
   appName: 'Fadeline',
+  save: 'Save',
+  cancel: 'Cancel',
+  storageUnavailable: "Couldn't save — storage unavailable",
   handedness: {right: 'Right-handed', left: 'Left-handed'},
   stepper: {
     increase: 'Increase {{name}}',

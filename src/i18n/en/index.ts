@@ -1,7 +1,9 @@
 import {charts} from './charts';
 import {clubs} from './clubs';
 import {common} from './common';
+import {history} from './history';
 import {inputs} from './inputs';
+import {settings} from './settings';
 import {shot} from './shot';
 import {simulator} from './simulator';
 import {units} from './units';
@@ -10,7 +12,9 @@ export const en = {
   charts,
   clubs,
   common,
+  history,
   inputs,
+  settings,
   shot,
   simulator,
   units,

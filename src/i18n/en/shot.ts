@@ -8,6 +8,7 @@ export const shot = {
     pathDeg: {positive: 'in-to-out', zero: 'square', negative: 'out-to-in'},
     attackDeg: {positive: 'up', zero: 'level', negative: 'down'},
   },
+  angles: '<face>Face {{face}}</face>  <path>Path {{path}}</path>',
   cause: {
     verb: {
       hook: 'hooks',

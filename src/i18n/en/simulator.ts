@@ -1,4 +1,5 @@
 export const simulator = {
+  title: 'Simulator',
   view: {top: 'Top-down', side: 'Side'},
   note: {
     lowLaunch: 'Very low launch',

@@ -1,5 +1,6 @@
 import {ScrollView, View} from 'react-native';
 import {FormScrollView} from '@/components/FormScrollView';
+import {ToastHost} from '@/context/ToastContext';
 import {breakpoints} from '@/theme';
 import {ActionBar} from './action-bar';
 import {ChartPanel} from './chart-panel';
@@ -48,6 +49,7 @@ export function SimulatorScene() {
           </View>
         </FormScrollView>
       </View>
+      <ToastHost />
       <ActionBar />
     </View>
   );

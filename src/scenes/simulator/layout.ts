@@ -16,7 +16,7 @@ const TABLET_OUTPUT_SHARE = 0.54;
 const MIN_CHART_HEIGHT = 156;
 const MAX_PHONE_CHART_HEIGHT = 300;
 /** Height of everything except the chart, from the header to the impact panel, plus the bottom bars. */
-const PHONE_RESERVED_HEIGHT = 566;
+const PHONE_RESERVED_HEIGHT = 572;
 /** Height of the header, the legend, the bottom bars and the gaps between them. */
 const TABLET_RESERVED_HEIGHT = 208;
 const RESULT_CARD_HEIGHT = 136;

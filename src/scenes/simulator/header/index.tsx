@@ -1,4 +1,5 @@
 import {Header} from '@/components/Header';
+import {IconButton} from '@/components/IconButton';
 import {SegmentedControl} from '@/components/SegmentedControl';
 import {CHART_VIEWS} from '@/constants/settings';
 import {translate} from '@/i18n';
@@ -6,7 +7,7 @@ import {styles} from './styles';
 import {useHeaderViewModel} from './useHeaderViewModel';
 
 export function SimulatorHeader() {
-  const {view, onChangeView} = useHeaderViewModel();
+  const {view, onChangeView, onOpenSettings} = useHeaderViewModel();
   return (
     <Header>
       <SegmentedControl
@@ -15,6 +16,11 @@ export function SimulatorHeader() {
         getLabel={option => translate(`simulator.view.${option}`)}
         onChange={onChangeView}
         style={styles.viewSwitcher}
+      />
+      <IconButton
+        icon="cog-outline"
+        label={translate('settings.title')}
+        onPress={onOpenSettings}
       />
     </Header>
   );

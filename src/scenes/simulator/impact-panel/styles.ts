@@ -9,7 +9,7 @@ export const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
   },
-  controls: {flex: 1, marginBottom: -spacing.xs, paddingTop: 10},
+  controls: {flex: 1, marginBottom: -spacing.xs, paddingTop: spacing.sm},
   stackedPanel: {
     alignItems: 'center',
     gap: spacing.sm,

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {colors, sizes, spacing} from '@/theme';
 
 export const styles = StyleSheet.create({
-  card: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
+  card: {paddingHorizontal: spacing.md, paddingVertical: 6},
   headline: {alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap'},
   details: {
     borderTopColor: colors.border,

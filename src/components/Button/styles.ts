@@ -1,0 +1,18 @@
+import {StyleSheet} from 'react-native';
+import {radii, sizes, spacing} from '@/theme';
+
+export const styles = StyleSheet.create({
+  background: {
+    alignItems: 'center',
+    borderRadius: radii.control,
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: 6,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  label: {flexShrink: 1, textAlign: 'center'},
+});

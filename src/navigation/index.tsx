@@ -1,0 +1,54 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {PropsWithChildren} from 'react';
+import {ActiveFieldProvider} from '@/components/ActiveField';
+import {HistoryScene} from '@/scenes/history';
+import {SettingsScene} from '@/scenes/settings';
+import {SimulatorScene} from '@/scenes/simulator';
+import {colors} from '@/theme';
+import {CrashBoundary} from './CrashBoundary';
+import type {StackParamList} from './routes';
+import {Tab} from './tabs';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const THEME: Theme = {
+  ...DarkTheme,
+  colors: {...DarkTheme.colors, background: colors.background},
+};
+
+function Tabs() {
+  return (
+    <Tab.Navigator>
+      <Tab.Screen name="Simulator" component={SimulatorScene} />
+      <Tab.Screen name="History" component={HistoryScene} />
+    </Tab.Navigator>
+  );
+}
+
+function renderScreenLayout({children}: PropsWithChildren) {
+  return <ActiveFieldProvider>{children}</ActiveFieldProvider>;
+}
+
+export function AppNavigator() {
+  return (
+    <CrashBoundary>
+      <NavigationContainer theme={THEME}>
+        <Stack.Navigator
+          screenLayout={renderScreenLayout}
+          screenOptions={{headerShown: false}}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen
+            name="Settings"
+            component={SettingsScene}
+            options={{presentation: 'modal'}}
+          />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </CrashBoundary>
+  );
+}

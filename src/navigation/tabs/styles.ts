@@ -1,0 +1,16 @@
+import {StyleSheet} from 'react-native';
+import {colors, sizes} from '@/theme';
+
+export const styles = StyleSheet.create({
+  pages: {flex: 1},
+  selectedPage: {zIndex: 1},
+  hiddenPage: {opacity: 0, pointerEvents: 'none'},
+  bar: {
+    backgroundColor: colors.chrome,
+    borderTopColor: colors.border,
+    borderTopWidth: sizes.border,
+    flexDirection: 'row',
+    justifyContent: 'center',
+  },
+  tab: {flex: 1, maxWidth: sizes.maxContentWidth / 2, paddingTop: 2},
+});
