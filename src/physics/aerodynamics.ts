@@ -28,17 +28,17 @@ function computeSpinAxis({
 }: LaunchConditions) {
   const launchRad = toRadians(launchDeg);
   const startRad = toRadians(startDirDeg);
-  const backspinShare = Math.cos(toRadians(spinAxisDeg));
-  const sidespinShare = Math.sin(toRadians(spinAxisDeg));
+  const cosTilt = Math.cos(toRadians(spinAxisDeg));
+  const sinTilt = Math.sin(toRadians(spinAxisDeg));
 
   return {
     x:
-      backspinShare * Math.sin(startRad) -
-      sidespinShare * Math.sin(launchRad) * Math.cos(startRad),
+      cosTilt * Math.sin(startRad) -
+      sinTilt * Math.sin(launchRad) * Math.cos(startRad),
     y:
-      -backspinShare * Math.cos(startRad) -
-      sidespinShare * Math.sin(launchRad) * Math.sin(startRad),
-    z: sidespinShare * Math.cos(launchRad),
+      -cosTilt * Math.cos(startRad) -
+      sinTilt * Math.sin(launchRad) * Math.sin(startRad),
+    z: sinTilt * Math.cos(launchRad),
   };
 }
 

@@ -13,3 +13,11 @@ export const ChartChip = memo(function ChartChipView({text}: ChartChipProps) {
     </Text>
   );
 });
+
+interface NoteChipsProps {
+  notes: string[];
+}
+
+export function NoteChips({notes}: NoteChipsProps) {
+  return notes.map(note => <ChartChip key={note} text={note} />);
+}

@@ -1,8 +1,9 @@
 export {AxisLabels, type AxisTick} from './AxisLabels';
-export {ChartChip} from './ChartChip';
+export {ChartChip, NoteChips} from './ChartChip';
 export {ChartFrame} from './ChartFrame';
 export {ChartLayer} from './ChartLayer';
 export {GhostTrace, ShotTrace} from './FlightTraces';
 export {createGridPath, createLinePath} from './paths';
+export {chipFrame} from './styles';
 export {getTicks} from './ticks';
 export type {ShotChartProps} from './types';

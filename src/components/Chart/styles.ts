@@ -3,8 +3,19 @@ import {colors, radii, sizes, spacing, typography} from '@/theme';
 
 const BOTTOM_LABEL_WIDTH = 40;
 
+export const chipFrame = {
+  backgroundColor: colors.scrim,
+  borderColor: colors.borderStrong,
+  borderRadius: radii.control,
+  borderWidth: sizes.border,
+  overflow: 'hidden',
+  paddingHorizontal: spacing.sm,
+  paddingVertical:
+    (sizes.chartChip - typography.caption.lineHeight) / 2 - sizes.border,
+} as const;
+
 export const styles = StyleSheet.create({
-  frame: {backgroundColor: colors.rough, overflow: 'hidden'},
+  frame: {overflow: 'hidden'},
   leftAxisLabel: {
     left: 10,
     marginTop: -typography.caption.lineHeight / 2,
@@ -17,14 +28,5 @@ export const styles = StyleSheet.create({
     textAlign: 'center',
     width: BOTTOM_LABEL_WIDTH,
   },
-  chip: {
-    backgroundColor: colors.scrim,
-    borderColor: colors.borderStrong,
-    borderRadius: radii.control,
-    borderWidth: sizes.border,
-    overflow: 'hidden',
-    paddingHorizontal: spacing.sm,
-    paddingVertical:
-      (sizes.chartChip - typography.caption.lineHeight) / 2 - sizes.border,
-  },
+  chip: chipFrame,
 });

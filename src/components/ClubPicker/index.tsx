@@ -8,7 +8,7 @@ import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {styles} from './styles';
 
-/** Distance from the left edge at which the selected club rests, so that its neighbors stay visible. */
+/** Offset of the selected chip from the left edge after a scroll; it keeps the adjacent chips visible. */
 const SELECTED_CLUB_OFFSET = 120;
 
 interface ClubPickerProps {

@@ -1,11 +1,13 @@
 import {useMemo, useRef} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import type {ScreenPoint} from '@/types/geometry';
 import {findMinimum} from '@/utils/math';
 import {useFrameThrottle} from '@/utils/useFrameThrottle';
 import {useLatestRef} from '@/utils/useLatestRef';
 import {useActiveField} from '../ActiveField';
+
+const HANDLE_TOUCH_RADIUS = 28;
 
 export interface Handle<Name> extends ScreenPoint {
   name: Name;
@@ -21,7 +23,22 @@ interface DragSurfaceProps<Name> {
   onDragEnd: () => void;
 }
 
-/** Covers its parent and routes each drag to the handle nearest to the initial touch. */
+/** The area around the handles. A touch outside it is left to an enclosing ScrollView. */
+function getTouchArea(handles: ScreenPoint[]) {
+  const xValues = handles.map(handle => handle.x);
+  const yValues = handles.map(handle => handle.y);
+  const left = Math.min(...xValues) - HANDLE_TOUCH_RADIUS;
+  const top = Math.min(...yValues) - HANDLE_TOUCH_RADIUS;
+  return {
+    position: 'absolute',
+    left,
+    top,
+    width: Math.max(...xValues) + HANDLE_TOUCH_RADIUS - left,
+    height: Math.max(...yValues) + HANDLE_TOUCH_RADIUS - top,
+  } as const;
+}
+
+/** Routes each drag to the handle nearest to the initial touch. Handle positions are relative to the parent view. */
 export function DragSurface<Name>({testID, ...props}: DragSurfaceProps<Name>) {
   const latestRef = useLatestRef({...props, activeField: useActiveField()});
   const dragRef = useRef<{
@@ -39,8 +56,9 @@ export function DragSurface<Name>({testID, ...props}: DragSurfaceProps<Name>) {
         .minDistance(0)
         .onBegin(({x, y}) => {
           const {handles, activeField, onDragStart} = latestRef.current;
+          const {left, top} = getTouchArea(handles);
           const origin = findMinimum(handles, handle =>
-            Math.hypot(handle.x - x, handle.y - y),
+            Math.hypot(handle.x - left - x, handle.y - top - y),
           );
           dragRef.current = {origin};
           activeField?.finishEditing();
@@ -74,7 +92,7 @@ export function DragSurface<Name>({testID, ...props}: DragSurfaceProps<Name>) {
       <View
         testID={testID}
         collapsable={false}
-        style={StyleSheet.absoluteFill}
+        style={getTouchArea(props.handles)}
       />
     </GestureDetector>
   );

@@ -1,4 +1,5 @@
-import {type ColorName, maxFontScales} from '@/theme';
+import {ActivityIndicator} from 'react-native';
+import {type ColorName, colors, maxFontScales} from '@/theme';
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
 import {Touchable, type TouchableProps} from '../Touchable';
@@ -10,6 +11,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   /** Shows label beneath the icon in this color; without it, label is only for screen readers. */
   labelColor?: ColorName;
+  isBusy?: boolean;
 }
 
 export function IconButton({
@@ -17,12 +19,21 @@ export function IconButton({
   iconColor,
   label,
   labelColor,
+  isBusy = false,
   style,
   ...props
 }: IconButtonProps) {
   return (
-    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
-      <Icon name={icon} color={iconColor} />
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      style={[styles.button, style]}
+      {...props}>
+      {isBusy ? (
+        <ActivityIndicator color={colors.text} style={styles.spinner} />
+      ) : (
+        <Icon name={icon} color={iconColor} />
+      )}
       {labelColor && (
         <Text
           variant="caption"

@@ -8,4 +8,5 @@ export const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
   },
+  spinner: {height: sizes.icon},
 });

@@ -8,8 +8,8 @@ import type {GroundPoint, ShotInputs} from '@/types/shot';
 import {createLinePath} from '../Chart';
 import {styles} from './styles';
 
-/** The lateral extent is at least this share of the carry, so that equal angles look equal for every club. */
-const MIN_LATERAL_SHARE = 0.16;
+/** The lateral extent is at least this fraction of the carry, so that equal angles look equal for every club. */
+const MIN_LATERAL_RATIO = 0.16;
 const MIN_EXTENT_M = 1;
 
 interface ShotThumbnailProps {
@@ -25,7 +25,7 @@ export const ShotThumbnail = memo(function ShotThumbnailView({
   const {points, landingPoint, carryM} = simulateCoarseFlight(inputs);
   const lateralExtentM = Math.max(
     MIN_EXTENT_M,
-    carryM * MIN_LATERAL_SHARE,
+    carryM * MIN_LATERAL_RATIO,
     ...points.map(point => Math.abs(point.y)),
   );
   const lateralScale = scaleLinear([-lateralExtentM, lateralExtentM], [14, 86]);

@@ -36,38 +36,46 @@ export function Slider({
   onCommit,
 }: SliderProps) {
   const activeField = useActiveField();
-  const isDraggingRef = useRef(false);
+  const dragRef = useRef<{hasMoved: boolean} | null>(null);
   const scheduleChange = useFrameThrottle(onChange);
 
-  const toStepIndex = (rangeValue: number) =>
+  const getStepIndex = (rangeValue: number) =>
     (rangeValue - range.min) / range.step;
-  const toValue = (stepIndex: number) =>
+  const getRangeValue = (stepIndex: number) =>
     snapToRange(range.min + stepIndex * range.step, range);
 
   function handleDragStart() {
     activeField?.finishEditing();
-    isDraggingRef.current = true;
+    dragRef.current = {hasMoved: false};
   }
 
   function commitStepIndex(stepIndex: number) {
-    isDraggingRef.current = false;
     scheduleChange.cancel();
-    onChange(toValue(stepIndex));
+    onChange(getRangeValue(stepIndex));
     onCommit();
   }
 
   function handleValueChange(stepIndex: number) {
-    if (isDraggingRef.current) {
-      scheduleChange(toValue(stepIndex));
+    if (dragRef.current) {
+      dragRef.current.hasMoved = true;
+      scheduleChange(getRangeValue(stepIndex));
     } else {
       // Hardware keys emit no onSlidingStart or onSlidingComplete.
       commitStepIndex(stepIndex);
     }
   }
 
+  function handleDragEnd(stepIndex: number) {
+    // Without movement, stepIndex predates any typed value that handleDragStart applied.
+    if (dragRef.current?.hasMoved) {
+      commitStepIndex(stepIndex);
+    }
+    dragRef.current = null;
+  }
+
   function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent) {
     commitStepIndex(
-      toStepIndex(value) + (nativeEvent.actionName === 'increment' ? 1 : -1),
+      getStepIndex(value) + (nativeEvent.actionName === 'increment' ? 1 : -1),
     );
   }
 
@@ -87,14 +95,14 @@ export function Slider({
         tapToSeek
         step={1}
         minimumValue={0}
-        maximumValue={toStepIndex(range.max)}
-        value={toStepIndex(value)}
+        maximumValue={getStepIndex(range.max)}
+        value={getStepIndex(value)}
         minimumTrackTintColor={isCentered ? colors.track : colors.primary}
         maximumTrackTintColor={colors.track}
         thumbTintColor={colors[thumbColor]}
         onSlidingStart={handleDragStart}
         onValueChange={handleValueChange}
-        onSlidingComplete={commitStepIndex}
+        onSlidingComplete={handleDragEnd}
         style={styles.slider}
       />
     </View>

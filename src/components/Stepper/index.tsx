@@ -1,4 +1,4 @@
-import {Platform, TextInput, View} from 'react-native';
+import {Platform, Pressable, TextInput, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {translate} from '@/i18n';
 import {colors, maxFontScales} from '@/theme';
@@ -18,6 +18,7 @@ export function Stepper(props: StepperProps) {
   const {label, value, range, caption, captionColor, formatValue} = props;
   const {limitsHint, shakeStyle, showRejection} = useRejectionFeedback(range);
   const state = useStepperState(props, showRejection);
+  const valueText = formatValue(value);
   const visibleCaption = limitsHint ?? caption;
 
   return (
@@ -32,26 +33,41 @@ export function Stepper(props: StepperProps) {
           onStep={state.onStep}
           onStepEnd={state.onStepEnd}
         />
-        <TextInput
-          ref={state.textInputRef}
-          aria-label={translate('common.stepper.field', {name: label})}
-          value={state.draftText ?? formatValue(value)}
-          keyboardType={range.min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
-          keyboardAppearance="dark"
-          returnKeyType="done"
-          autoCorrect={false}
-          selectTextOnFocus
-          selectionColor={colors.textSelection}
-          maxFontSizeMultiplier={maxFontScales.content}
-          onFocus={state.onFocus}
-          onChangeText={state.onChangeText}
-          onSubmitEditing={state.onEditingEnd}
-          onBlur={state.onEditingEnd}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => state.textInputRef.current?.focus()}
           style={[
-            styles.field,
-            visibleCaption !== undefined && styles.captionedField,
-          ]}
-        />
+            styles.fieldContainer,
+            !state.isEditing && styles.idleFieldContainer,
+          ]}>
+          <TextInput
+            ref={state.textInputRef}
+            aria-label={translate('common.stepper.field', {name: label})}
+            value={state.draftText ?? valueText}
+            // On iOS, selectTextOnFocus has no effect when a tap focuses the field.
+            selection={
+              state.isEditing && state.draftText === null
+                ? {start: 0, end: valueText.length}
+                : undefined
+            }
+            keyboardType={range.min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+            keyboardAppearance="dark"
+            returnKeyType="done"
+            autoCorrect={false}
+            selectTextOnFocus
+            selectionColor={colors.textSelection}
+            maxFontSizeMultiplier={maxFontScales.content}
+            onFocus={state.onFocus}
+            onChangeText={state.onChangeText}
+            onSubmitEditing={state.onEditingEnd}
+            onBlur={state.onEditingEnd}
+            style={[
+              styles.field,
+              visibleCaption !== undefined && styles.captionedField,
+            ]}
+          />
+        </Pressable>
         <StepButton
           label={label}
           direction={1}

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {colors, radii, sizes, typography} from '@/theme';
 
 export const styles = StyleSheet.create({
@@ -14,6 +14,10 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     width: sizes.touchTarget,
   },
+  fieldContainer: {flex: 1, flexDirection: 'row'},
+  // On Android, a centered TextInput would consume a scroll that starts on it.
+  idleFieldContainer:
+    Platform.OS === 'android' ? {pointerEvents: 'box-only'} : {},
   field: {
     color: colors.text,
     flex: 1,

@@ -10,6 +10,7 @@ export interface ToastContent {
   message: string;
 }
 
+/** Drawn above its own position in the layout. It absorbs touches, so that none reaches a covered control. */
 export function Toast({kind, message}: ToastContent) {
   return (
     <View style={styles.anchor}>

@@ -5,7 +5,6 @@ export const styles = StyleSheet.create({
   anchor: {
     alignSelf: 'center',
     maxWidth: sizes.maxDialogWidth,
-    pointerEvents: 'none',
     width: '100%',
   },
   toast: {

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {Line, Path} from 'react-native-svg';
+import {Line, Path, Rect} from 'react-native-svg';
 import {FAIRWAY_WIDTH_M} from '@/constants/fairway';
 import {DISTANCE_UNITS} from '@/constants/units';
 import {translate} from '@/i18n';
@@ -67,6 +67,7 @@ export const TopDownGrid = memo(function TopDownGridView({
   return (
     <>
       <ChartLayer size={size}>
+        <Rect width={size.width} height={size.height} fill={colors.rough} />
         <Line
           {...targetLine}
           stroke={colors.fairway}

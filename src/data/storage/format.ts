@@ -38,5 +38,5 @@ export function deserializeState<State>(
   const envelope = envelopeSchema.safeParse(json).data;
   return envelope
     ? validateState(envelope.state)
-    : {state: undefined, isIntact: false};
+    : {state: undefined, isFullyValid: false};
 }

@@ -27,8 +27,8 @@ export function createGuardedEngine<State extends object>(
     if (text === null) {
       return undefined;
     }
-    const {state, isIntact} = deserializeState(text, validateState);
-    textAwaitingBackup = isIntact ? null : text;
+    const {state, isFullyValid} = deserializeState(text, validateState);
+    textAwaitingBackup = isFullyValid ? null : text;
     return state;
   }
 

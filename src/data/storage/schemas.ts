@@ -11,10 +11,10 @@ import type {SavedShot} from '@/types/savedShot';
 import type {Settings} from '@/types/settings';
 import type {InputName} from '@/types/shot';
 
-/** The valid part of a stored state. isIntact is false if anything was dropped. */
+/** The valid part of a stored state. isFullyValid is false if anything was dropped. */
 export interface ValidatedState<State> {
   state: State | undefined;
-  isIntact: boolean;
+  isFullyValid: boolean;
 }
 
 export type StateValidator<State> = (
@@ -62,12 +62,12 @@ export const validateHistory: StateValidator<{shots: SavedShot[]}> = ({
   shots: records,
 }) => {
   if (!Array.isArray(records)) {
-    return {state: undefined, isIntact: false};
+    return {state: undefined, isFullyValid: false};
   }
   const shots = records.flatMap(
     record => savedShotSchema.safeParse(record).data ?? [],
   );
-  return {state: {shots}, isIntact: shots.length === records.length};
+  return {state: {shots}, isFullyValid: shots.length === records.length};
 };
 
 /** Validates each field separately. The store keeps its default for a missing or invalid field. */
@@ -81,6 +81,6 @@ export const validateSettings: StateValidator<
   );
   return {
     state: Object.fromEntries(validEntries),
-    isIntact: validEntries.length === entries.length,
+    isFullyValid: validEntries.length === entries.length,
   };
 };

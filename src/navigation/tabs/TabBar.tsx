@@ -1,9 +1,12 @@
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '@/components/IconButton';
 import {translate} from '@/i18n';
 import type {TabParamList} from '../routes';
 import {styles} from './styles';
+
+// React Native maps the tab role to no VoiceOver trait.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS = [
   {name: 'Simulator', icon: 'golf-tee', titleKey: 'simulator.title'},
@@ -25,7 +28,7 @@ export function TabBar({selectedName, onSelect}: TabBarProps) {
         return (
           <IconButton
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             icon={icon}
             iconColor={isSelected ? 'tracer' : 'textMuted'}

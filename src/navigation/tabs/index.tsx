@@ -13,7 +13,7 @@ interface TabPageProps extends PropsWithChildren {
   isSelected: boolean;
 }
 
-/** Mounts children at the first visit. It then hides them by opacity, since display: 'none' discards scroll positions on iOS. */
+/** Mounts children at the first visit. It then hides them offscreen, since display: 'none' discards scroll positions on iOS. */
 function TabPage({isSelected, children}: TabPageProps) {
   const [hasBeenSelected, setHasBeenSelected] = useState(isSelected);
   if (isSelected && !hasBeenSelected) {
@@ -24,10 +24,7 @@ function TabPage({isSelected, children}: TabPageProps) {
     <View
       aria-hidden={!isSelected}
       collapsable={false}
-      style={[
-        StyleSheet.absoluteFill,
-        isSelected ? styles.selectedPage : styles.hiddenPage,
-      ]}>
+      style={[StyleSheet.absoluteFill, !isSelected && styles.hiddenPage]}>
       {hasBeenSelected && children}
     </View>
   );

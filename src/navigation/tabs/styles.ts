@@ -2,9 +2,8 @@ import {StyleSheet} from 'react-native';
 import {colors, sizes} from '@/theme';
 
 export const styles = StyleSheet.create({
-  pages: {flex: 1},
-  selectedPage: {zIndex: 1},
-  hiddenPage: {opacity: 0, pointerEvents: 'none'},
+  pages: {flex: 1, overflow: 'hidden'},
+  hiddenPage: {transform: [{translateX: '-200%'}]},
   bar: {
     backgroundColor: colors.chrome,
     borderTopColor: colors.border,

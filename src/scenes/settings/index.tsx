@@ -15,6 +15,8 @@ import {AboutModel} from './about-model';
 import {styles} from './styles';
 import {useSettingsViewModel} from './useSettingsViewModel';
 
+const SEGMENTS_WIDTH = 170;
+
 export function SettingsScene() {
   const {settings, keyboardHeight, onChange, onClose} = useSettingsViewModel();
 
@@ -27,7 +29,9 @@ export function SettingsScene() {
         keyboardHeight={keyboardHeight}
         contentStyle={styles.content}>
         <Panel isOnSheet style={styles.panel}>
-          <LabeledRow label={translate('settings.handedness.label')}>
+          <LabeledRow
+            label={translate('settings.handedness.label')}
+            controlWidth={SEGMENTS_WIDTH}>
             <SegmentedControl
               options={HANDEDNESS_OPTIONS}
               value={settings.handedness}
@@ -36,7 +40,9 @@ export function SettingsScene() {
               style={styles.segments}
             />
           </LabeledRow>
-          <LabeledRow label={translate('settings.units.label')}>
+          <LabeledRow
+            label={translate('settings.units.label')}
+            controlWidth={SEGMENTS_WIDTH}>
             <SegmentedControl
               options={UNIT_OPTIONS}
               value={settings.units}

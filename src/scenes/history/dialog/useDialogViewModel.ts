@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useReportWriteFailure} from '@/context/useReportWriteFailure';
 import {clearHistory, deleteShot, renameShot} from '@/data/redux/history';
 import {useAppDispatch} from '@/data/redux/hooks';
-import type {WriteOutcome} from '@/data/redux/types';
+import type {AppThunk, WriteOutcome} from '@/data/redux/types';
 import type {SavedShot} from '@/types/savedShot';
 
 export function useDialogViewModel(onClose: () => void) {
@@ -14,21 +14,21 @@ export function useDialogViewModel(onClose: () => void) {
     'id' | 'name'
   > | null>(null);
 
-  function finishChange(outcome: WriteOutcome) {
+  async function runChange(change: AppThunk<Promise<WriteOutcome>>) {
     onClose();
+    const outcome = await dispatch(change);
     reportWriteFailure(outcome);
+    return outcome;
   }
 
   return {
     getInitialName: (shot: SavedShot) =>
       failedRename?.id === shot.id ? failedRename.name : shot.name,
     onRename: async ({id}: SavedShot, typedName: string) => {
-      const outcome = await dispatch(renameShot(id, typedName));
+      const outcome = await runChange(renameShot(id, typedName));
       setFailedRename(outcome === 'stored' ? null : {id, name: typedName});
-      finishChange(outcome);
     },
-    onDelete: async ({id}: SavedShot) =>
-      finishChange(await dispatch(deleteShot(id))),
-    onClear: async () => finishChange(await dispatch(clearHistory())),
+    onDelete: ({id}: SavedShot) => runChange(deleteShot(id)),
+    onClear: () => runChange(clearHistory()),
   };
 }

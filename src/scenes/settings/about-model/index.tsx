@@ -14,6 +14,7 @@ const MIN_SUMMARY_WIDTH = 110;
 
 const EXPLANATIONS = [
   translate('settings.about.dPlane'),
+  translate('settings.about.labels'),
   translate('settings.about.charts', {
     face: FACE_ERROR_DEG,
     speed: SPEED_ERROR_PERCENT,
