@@ -9,3 +9,12 @@ export interface Size {
   width: number;
   height: number;
 }
+
+/** The direction and magnification of the 3D camera. */
+export interface CameraOrbit {
+  /** 0 looks down the target line; a positive value moves the camera to the right of it. */
+  yawDeg: number;
+  /** Below the horizontal. */
+  pitchDeg: number;
+  zoom: number;
+}

@@ -2,7 +2,7 @@ import type {ClubId, Handedness} from './shot';
 
 export type Units = 'imperial' | 'metric';
 
-export type ChartView = 'top' | 'side';
+export type ChartView = 'top' | 'side' | '3d';
 
 export interface Settings {
   handedness: Handedness;

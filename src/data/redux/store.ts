@@ -2,6 +2,7 @@ import {configureStore} from '@reduxjs/toolkit';
 import {type Persistor, persistStore} from 'redux-persist';
 import {getDefaultUnits} from '@/services/locale';
 import type {Services} from '@/services/types';
+import {cameraReducer} from './camera';
 import {markHistoryUnreadable} from './history';
 import {createPersistence} from './persistence';
 import {restartSession, sessionReducer} from './session';
@@ -14,7 +15,11 @@ export function createAppStore({storage, locale}: Services) {
   );
 
   const store = configureStore({
-    reducer: {session: sessionReducer, ...persistedReducers},
+    reducer: {
+      session: sessionReducer,
+      camera: cameraReducer,
+      ...persistedReducers,
+    },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: persistence},

@@ -4,6 +4,7 @@ import type {
   ThunkDispatch,
   UnknownAction,
 } from '@reduxjs/toolkit';
+import type {CameraOrbit} from '@/types/geometry';
 import type {Settings} from '@/types/settings';
 import type {HistoryState} from './history/slice';
 import type {Persistence} from './persistence';
@@ -11,6 +12,7 @@ import type {SessionState} from './session/slice';
 
 export interface RootState {
   session: SessionState;
+  camera: CameraOrbit;
   history: HistoryState;
   settings: Settings;
 }

@@ -28,6 +28,7 @@ function createSessionState(settings: Settings): SessionState {
   };
 }
 
+/** Simulates inputs to validate them. getShot caches on the identity of inputs, so the selectors reuse this flight. */
 function applyInputs(state: SessionState, inputs: ShotInputs): void {
   if (shallowEqual(state.inputs, inputs)) {
     return;

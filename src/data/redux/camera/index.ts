@@ -1,0 +1,38 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {CameraOrbit} from '@/types/geometry';
+import {clamp} from '@/utils/math';
+import type {RootState} from '../types';
+
+export const DEFAULT_ORBIT: CameraOrbit = {yawDeg: 11, pitchDeg: 6, zoom: 1};
+
+const MIN_PITCH_DEG = 0;
+const MAX_PITCH_DEG = 80;
+const MIN_ZOOM = 0.6;
+const MAX_ZOOM = 3;
+
+const cameraSlice = createSlice({
+  name: 'camera',
+  initialState: DEFAULT_ORBIT,
+  reducers: {
+    rotateCamera(
+      state,
+      {payload: change}: PayloadAction<Omit<CameraOrbit, 'zoom'>>,
+    ) {
+      state.yawDeg += change.yawDeg;
+      state.pitchDeg = clamp(
+        state.pitchDeg + change.pitchDeg,
+        MIN_PITCH_DEG,
+        MAX_PITCH_DEG,
+      );
+    },
+    zoomCamera(state, {payload: factor}: PayloadAction<number>) {
+      state.zoom = clamp(state.zoom * factor, MIN_ZOOM, MAX_ZOOM);
+    },
+    resetCamera: () => DEFAULT_ORBIT,
+  },
+});
+
+export const {rotateCamera, zoomCamera, resetCamera} = cameraSlice.actions;
+export const cameraReducer = cameraSlice.reducer;
+
+export const selectCameraOrbit = (state: RootState) => state.camera;

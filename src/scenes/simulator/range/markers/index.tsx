@@ -1,0 +1,33 @@
+import {Text} from '@/components/Text';
+import type {Shot} from '@/types/shot';
+import type {RangeFraming} from '../framing';
+import {LABEL_HEIGHT, layOutMarkers} from './layout';
+import {styles} from './styles';
+
+interface DistanceMarkersProps extends RangeFraming {
+  shot: Shot;
+  ghost: Shot | null;
+}
+
+/** Native text at projected positions, so that it has the same size from every angle. */
+export function DistanceMarkers({
+  markers,
+  camera,
+  shot,
+  ghost,
+}: DistanceMarkersProps) {
+  return layOutMarkers(markers, shot, ghost, camera).map(
+    ({text, x, y, width}) => (
+      <Text
+        key={text}
+        testID="distance-marker"
+        variant="caption"
+        style={[
+          styles.label,
+          {left: x - width / 2, top: y - LABEL_HEIGHT / 2, width},
+        ]}>
+        {text}
+      </Text>
+    ),
+  );
+}

@@ -1,0 +1,21 @@
+import {colors} from '@/theme';
+import {toWorldPoint} from '../camera';
+import type {RangeFraming} from '../framing';
+import {getArcPoints} from '../markers/distances';
+import {createLineGradient, Ribbon} from '../primitives/Ribbon';
+import {RENDER_ORDER} from './renderOrder';
+
+const ARC_GRADIENT = createLineGradient(0.9, colors.text, 0.32);
+
+export function DistanceArcs({markers, camera}: RangeFraming) {
+  return markers.map((marker, index) => (
+    <Ribbon
+      key={index}
+      name="distanceArc"
+      points={getArcPoints(marker).map(toWorldPoint)}
+      gradient={ARC_GRADIENT}
+      camera={camera}
+      renderOrder={RENDER_ORDER.groundMarking}
+    />
+  ));
+}

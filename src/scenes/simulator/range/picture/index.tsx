@@ -1,0 +1,71 @@
+import {Path} from 'react-native-svg';
+import {
+  ChartLayer,
+  createLinePath,
+  GhostTrace,
+  type ShotChartProps,
+  ShotTrace,
+} from '@/components/Chart';
+import {colors, rangeColors} from '@/theme';
+import type {FlightPoint} from '@/types/shot';
+import {projectPoint, toWorldPoint} from '../camera';
+import {getArcPoints} from '../markers/distances';
+import {RangeFrame} from '../RangeFrame';
+import {FLAG_POLYGONS, GROUND_POLYGONS, HILL_POLYGONS, TREES} from '../scenery';
+import {useRangeFraming} from '../useRangeFraming';
+import {PictureClouds} from './PictureClouds';
+import {PictureSky} from './PictureSky';
+import {projectPolygons, projectTrees} from './projection';
+
+/** The range as SVG from the current camera, for the share card: phones cannot capture a GL view reliably. */
+export function RangePicture(props: ShotChartProps) {
+  const {shot, ghost, size} = props;
+  const framing = useRangeFraming(props);
+  const {camera, markers} = framing;
+
+  const projectLine = (points: FlightPoint[]) =>
+    points.map(point => projectPoint(camera, toWorldPoint(point)));
+  const tracerPoints = projectLine(shot.result.points);
+  const shadowPoints = projectLine(
+    shot.result.points.map(point => ({...point, z: 0})),
+  );
+  const sceneryPaths = [
+    ...projectPolygons([...HILL_POLYGONS, ...GROUND_POLYGONS], camera),
+    ...projectTrees(TREES, camera),
+    ...projectPolygons(FLAG_POLYGONS, camera),
+  ];
+
+  return (
+    <RangeFrame {...props} framing={framing}>
+      <ChartLayer size={size}>
+        <PictureSky camera={camera} />
+        <PictureClouds camera={camera} />
+        {sceneryPaths.map((path, index) => (
+          <Path key={index} {...path} />
+        ))}
+        <Path
+          d={markers
+            .map(marker => createLinePath(projectLine(getArcPoints(marker))))
+            .join('')}
+          fill="none"
+          stroke={colors.text}
+          strokeOpacity={0.3}
+        />
+        <Path
+          d={createLinePath(shadowPoints)}
+          fill="none"
+          stroke={rangeColors.shadow}
+          strokeOpacity={0.45}
+          strokeWidth={2}
+        />
+        <Path
+          d={createLinePath([...tracerPoints, ...[...shadowPoints].reverse()])}
+          fill={rangeColors.tracerGlow}
+          fillOpacity={0.1}
+        />
+        {ghost && <GhostTrace points={projectLine(ghost.result.points)} />}
+        <ShotTrace points={tracerPoints} />
+      </ChartLayer>
+    </RangeFrame>
+  );
+}

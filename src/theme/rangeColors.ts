@@ -1,0 +1,31 @@
+/** The 3D range at dusk. */
+export const rangeColors = {
+  zenith: '#04060F',
+  upperSky: '#0D1533',
+  middleSky: '#2B2A5C',
+  lowerSky: '#7A3A62',
+  horizon: '#E0614C',
+  sunset: '#FFB066',
+  cloud: '#E8756B',
+  fog: '#33304D',
+  farHills: '#54355A',
+  nearHills: '#2F2848',
+
+  rough: '#0A1F14',
+  outfield: '#123A21',
+  outfieldStripe: '#164427',
+  fairway: '#236B37',
+  fairwayStripe: '#2C7D41',
+  fringe: '#1F6234',
+  green: '#46A558',
+  bunker: '#C9B98F',
+  teeBox: '#35904B',
+  foliageShade: '#04110C',
+  foliageLit: '#1D4B31',
+  pole: '#8E93A3',
+  floodlight: '#FFF1D0',
+
+  shadow: '#000000',
+  tracerGlow: '#FF2A2A',
+  tracerCore: '#FFD9CF',
+} as const;

@@ -1,0 +1,103 @@
+import {create} from '@react-three/test-renderer';
+import {DEFAULT_ORBIT} from '@/data/redux/camera';
+import {toWorldPoint} from '@/scenes/simulator/range/camera';
+import {computeFraming} from '@/scenes/simulator/range/framing';
+import {RangeScene} from '@/scenes/simulator/range/objects';
+import {createShot} from '../../../support/shots';
+
+const SLICE = createShot({faceDeg: 8});
+
+function createScene(shot, ghost = null, flightProgress = 1) {
+  const framing = computeFraming(
+    {shot, ghost, units: 'imperial', size: {width: 364, height: 191}},
+    DEFAULT_ORBIT,
+  );
+  return (
+    <RangeScene
+      {...framing}
+      shot={shot}
+      ghost={ghost}
+      flightProgress={flightProgress}
+    />
+  );
+}
+
+function getMeshes(renderer) {
+  return renderer.scene.instance.getObjectsByProperty('isMesh', true);
+}
+
+function getMesh(renderer, name) {
+  return renderer.scene.instance.getObjectByName(name);
+}
+
+it('contains the scenery, the arcs and the tracer, and no ghost by default', async () => {
+  const renderer = await create(createScene(SLICE));
+
+  expect(new Set(getMeshes(renderer).map(mesh => mesh.name))).toEqual(
+    new Set([
+      'sky',
+      'cloud',
+      'hills',
+      'ground',
+      'trees',
+      'flags',
+      'poles',
+      'lamp',
+      'distanceArc',
+      'shadow',
+      'heightFill',
+      'tracer',
+      'ball',
+    ]),
+  );
+});
+
+it('draws only alternate segments of the ghost', async () => {
+  const renderer = await create(createScene(SLICE, createShot()));
+  const {index, attributes} = getMesh(renderer, 'ghost').geometry;
+  const verticesPerSection = 4;
+  const indicesPerSegment = 6 * (verticesPerSection - 1);
+
+  expect(index.count / indicesPerSegment).toBe(
+    attributes.position.count / verticesPerSection / 2,
+  );
+});
+
+it('moves the tracer and the ball to the landing point of a changed shot', async () => {
+  const renderer = await create(createScene(createShot()));
+
+  await renderer.update(createScene(SLICE));
+
+  const landingPoint = toWorldPoint(SLICE.result.landingPoint);
+  const {geometry} = getMesh(renderer, 'tracer');
+  geometry.computeBoundingBox();
+  expect(geometry.boundingBox.containsPoint(landingPoint)).toBe(true);
+  expect(
+    getMesh(renderer, 'ball').parent.position.distanceTo(landingPoint),
+  ).toBeCloseTo(0);
+});
+
+it('positions the ball near its apex at flightProgress 0.5', async () => {
+  const renderer = await create(createScene(SLICE, null, 0.5));
+
+  expect(getMesh(renderer, 'ball').parent.position.y).toBeCloseTo(
+    SLICE.result.apexM,
+    0,
+  );
+});
+
+it('reuses the same geometries over 500 changes', async () => {
+  const ghost = createShot();
+  const renderer = await create(createScene(SLICE, ghost));
+  const getGeometryIds = () =>
+    getMeshes(renderer).map(mesh => mesh.geometry.id);
+  const initialIds = getGeometryIds();
+
+  for (let index = 0; index < 500; index += 1) {
+    await renderer.update(
+      createScene(createShot({faceDeg: (index % 81) / 2 - 20}), ghost),
+    );
+  }
+
+  expect(getGeometryIds()).toEqual(initialIds);
+});
