@@ -1,6 +1,5 @@
+import './src/polyfills';
 import {registerRootComponent} from 'expo';
-// Defines crypto.getRandomValues, which uuid needs and Hermes lacks.
-import 'react-native-get-random-values';
 import {
   initialWindowMetrics,
   SafeAreaProvider,

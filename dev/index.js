@@ -1,34 +1,28 @@
 import './preview.css';
 import {registerRootComponent} from 'expo';
-import {useFonts} from 'expo-font';
 import {getCountry, usesMetricSystem} from 'react-native-localize';
 import App from '../App';
 import {DeviceFrame} from './DeviceFrame';
+import {loadFonts} from './fonts';
 import {keyboard} from './keyboard';
+import {createShareImage} from './shareImage';
 import {storage} from './storage';
 
-const FONTS = {
-  'Nunito-Regular': require('../src/assets/fonts/Nunito-Regular.ttf'),
-  'Nunito-Bold': require('../src/assets/fonts/Nunito-Bold.ttf'),
-  'Nunito-ExtraBold': require('../src/assets/fonts/Nunito-ExtraBold.ttf'),
-  'Nunito-Black': require('../src/assets/fonts/Nunito-Black.ttf'),
-  MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
-};
+async function startPreview() {
+  const fontCss = await loadFonts();
+  const services = {
+    haptics: {playTick() {}},
+    keyboard,
+    locale: {getCountry, usesMetricSystem},
+    shareImage: createShareImage(fontCss),
+    storage,
+  };
 
-const previewServices = {
-  haptics: {playTick() {}},
-  keyboard,
-  locale: {getCountry, usesMetricSystem},
-  storage,
-};
-
-function PreviewApp() {
-  const [areFontsLoaded] = useFonts(FONTS);
-  return (
+  registerRootComponent(() => (
     <DeviceFrame>
-      {areFontsLoaded && <App services={previewServices} />}
+      <App services={services} />
     </DeviceFrame>
-  );
+  ));
 }
 
 // An empty icon stops the browser's request for /favicon.ico.
@@ -37,4 +31,4 @@ document.head.insertAdjacentHTML(
   '<link rel="icon" href="data:,">',
 );
 
-registerRootComponent(PreviewApp);
+startPreview();

@@ -77,3 +77,41 @@ body:has(input:not([role]):focus)::after {
   position: fixed;
   z-index: 10000;
 }
+
+.share-sheet {
+  align-items: center;
+  background: #1c1d23;
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  inset: 0;
+  justify-content: center;
+  padding: 24px;
+  position: fixed;
+}
+
+.share-sheet img {
+  border-radius: 12px;
+  max-height: 80%;
+  max-width: 100%;
+}
+
+.share-sheet nav {
+  display: flex;
+  gap: 8px;
+}
+
+.share-sheet nav * {
+  background: #2c2f35;
+  border: 0;
+  border-radius: 12px;
+  color: #fff;
+  cursor: pointer;
+  font: 15px/44px Nunito-ExtraBold;
+  padding: 0 28px;
+  text-decoration: none;
+}
+
+.share-sheet nav a {
+  background: #c91d24;
+}

@@ -8,7 +8,7 @@ interface ClubPreset {
   attackDeg: number;
   /** Ball speed divided by club speed. */
   smashFactor: number;
-  /** Share of the start direction that comes from the face; the rest comes from the path. */
+  /** Fraction of the start direction that comes from the face; the rest comes from the path. */
   faceWeight: number;
 }
 

@@ -14,3 +14,5 @@ export const INPUT_RANGES: Record<InputName, InputRange> = {
   ballSpeedMph: {min: 40, max: 200, step: 1, unit: 'mph'},
   spinRpm: {min: 500, max: 12000, step: 50, unit: 'rpm'},
 };
+
+export const INPUT_NAMES = Object.keys(INPUT_RANGES) as InputName[];

@@ -1,3 +1,6 @@
+import type {RefObject} from 'react';
+import type {View} from 'react-native';
+
 export interface Haptics {
   /** Signals one step of a drag. */
   playTick(): void;
@@ -20,10 +23,16 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
+export interface ShareImage {
+  /** Captures card as a PNG and opens the system share sheet. Rejects if either step fails. */
+  share(card: RefObject<View | null>): Promise<'shared' | 'cancelled'>;
+}
+
 /** The device capabilities that App receives from its entry point. */
 export interface Services {
   haptics: Haptics;
   keyboard: KeyboardObserver;
   locale: Locale;
+  shareImage: ShareImage;
   storage: KeyValueStorage;
 }

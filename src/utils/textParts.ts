@@ -1,6 +1,6 @@
 import type {TextPart, TextTone} from '@/types/text';
 
-const TAGGED_OR_PLAIN_RUN = /<(face|path|improvement)>(.*?)<\/\1>|[^<]+/g;
+const TAGGED_OR_PLAIN_RUN = /<(face|path)>(.*?)<\/\1>|[^<]+/g;
 
 /** Splits translated text such as "<face>open</face> to the path" into parts. Not for user-entered text. */
 export function parseTextParts(markup: string): TextPart[] {

@@ -162,7 +162,7 @@ describe.each([
     ['Lesson 1'],
   ],
 ])('a history with %s', (_name, storedText, expectedNames) => {
-  it('loads the valid records and accepts a save', async () => {
+  it('keeps its valid records through the next save', async () => {
     const storage = createMemoryStorage({[HISTORY_KEY]: storedText});
     const store = await launchStore(storage);
 

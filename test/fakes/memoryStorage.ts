@@ -1,6 +1,6 @@
 /** In-memory KeyValueStorage. Its fields can be changed at any time to inject faults. */
 export function createMemoryStorage(initialEntries = {}) {
-  const waitFor = delayMs =>
+  const waitForDelay = delayMs =>
     delayMs > 0
       ? new Promise(resolve => setTimeout(resolve, delayMs))
       : undefined;
@@ -13,14 +13,14 @@ export function createMemoryStorage(initialEntries = {}) {
     writeDelayMs: 0,
 
     async getItem(key) {
-      await waitFor(storage.readDelayMs);
+      await waitForDelay(storage.readDelayMs);
       if (storage.shouldRejectReads) {
         throw new Error(`Read of key "${key}" rejected`);
       }
       return storage.entries[key] ?? null;
     },
     async setItem(key, value) {
-      await waitFor(storage.writeDelayMs);
+      await waitForDelay(storage.writeDelayMs);
       if (storage.shouldRejectWrites) {
         throw new Error(`Write of key "${key}" rejected`);
       }

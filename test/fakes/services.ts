@@ -1,5 +1,6 @@
 import {createFakeKeyboard} from './keyboard';
 import {createMemoryStorage} from './memoryStorage';
+import {createFakeShareImage} from './shareImage';
 
 export function createFakeLocale(country, isMetric) {
   return {getCountry: () => country, usesMetricSystem: () => isMetric};
@@ -10,6 +11,7 @@ export function createFakeServices(overrides = {}) {
     haptics: {playTick: jest.fn()},
     keyboard: createFakeKeyboard(),
     locale: createFakeLocale('US', false),
+    shareImage: createFakeShareImage(),
     storage: createMemoryStorage(),
     ...overrides,
   };

@@ -51,6 +51,7 @@ export async function dragSlider(label, stepIndices) {
   emitSliderEvent(label, 'SlidingComplete', stepIndices.at(-1));
 }
 
+/** start is relative to the touch area, which is the bounding box of the handles plus a margin. */
 export function dragSurface(
   testID,
   start,
@@ -70,10 +71,12 @@ export function dragSurface(
 
 /** The vertices of the SVG path with testID, in chart coordinates. */
 export function getPathPoints(testID) {
-  return Array.from(
-    screen.getByTestId(testID).props.d.matchAll(/[ML]([^,]+),([^LZ]+)/g),
-    ([, x, y]) => ({x: Number(x), y: Number(y)}),
-  );
+  const {d} = screen.getByTestId(testID).props;
+  expect(d).toMatch(/^M.+L/);
+  return Array.from(d.matchAll(/[ML]([^,]+),([^LZ]+)/g), ([, x, y]) => ({
+    x: Number(x),
+    y: Number(y),
+  }));
 }
 
 /** 1 if the top-down trace turns right, -1 if it turns left. */

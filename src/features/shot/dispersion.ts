@@ -34,11 +34,12 @@ export function computeDispersion({inputs, result}: Shot): GroundPoint[] {
 
   return Array.from({length: OUTLINE_POINT_COUNT}, (_, index) => {
     const phaseRad = (2 * Math.PI * index) / OUTLINE_POINT_COUNT;
-    const faceShare = Math.cos(phaseRad);
-    const speedShare = Math.sin(phaseRad);
+    const cosPhase = Math.cos(phaseRad);
+    const sinPhase = Math.sin(phaseRad);
     return {
-      x: center.x + faceAxis.x * faceShare + speedAxis.x * speedShare,
-      y: center.y + faceAxis.y * faceShare + speedAxis.y * speedShare,
+      // Near a dynamic loft of 0 the carry is far from linear in faceDeg, and the ellipse would extend behind the tee.
+      x: Math.max(0, center.x + faceAxis.x * cosPhase + speedAxis.x * sinPhase),
+      y: center.y + faceAxis.y * cosPhase + speedAxis.y * sinPhase,
     };
   });
 }

@@ -9,6 +9,7 @@ export const charts = {
   description: {
     top: 'Top-down view: {{label}}, carrying {{carry}} and finishing {{finish}}.',
     side: 'Side view: {{label}}, peaking at {{apex}}, carrying {{carry}} and descending at {{descent}}.',
+    '3d': '3D view: {{label}}, peaking at {{apex}}, carrying {{carry}} and finishing {{finish}}.',
     onLine: 'on the target line',
     offLine: '{{distance}} {{side}} of the target line',
     impact:

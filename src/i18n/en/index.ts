@@ -3,7 +3,9 @@ import {clubs} from './clubs';
 import {common} from './common';
 import {history} from './history';
 import {inputs} from './inputs';
+import {range} from './range';
 import {settings} from './settings';
+import {share} from './share';
 import {shot} from './shot';
 import {simulator} from './simulator';
 import {units} from './units';
@@ -14,7 +16,9 @@ export const en = {
   common,
   history,
   inputs,
+  range,
   settings,
+  share,
   shot,
   simulator,
   units,

@@ -16,6 +16,8 @@ export const settings = {
       'Those two directions form the D-plane. The wider the gap between them, the more the spin axis tilts and the more the ball curves. Loft softens the tilt, so a wedge curves less than a driver.',
     charts:
       'The diagram draws angles at twice their size. The oval on the top-down chart is where the same swing lands with the face up to {{face}}° off and the ball speed up to {{speed}}% off.',
+    labels:
+      'A shot is named for those angles, not for where it lands. A “Straight” drive can still drift off the fairway, and a wedge “Slice” may move only a few paces.',
     limitsTitle: 'What it leaves out',
     strike:
       'Every shot assumes a centred strike. A wood hit off the heel or toe can curve the other way.',

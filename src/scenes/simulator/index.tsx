@@ -9,6 +9,7 @@ import {SimulatorHeader} from './header';
 import {ImpactPanel} from './impact-panel';
 import {LaunchPanel} from './launch-panel';
 import {CurrentResultCard} from './result-card';
+import {ShareCard} from './share-card';
 import {styles} from './styles';
 import {useSimulatorViewModel} from './useSimulatorViewModel';
 
@@ -22,6 +23,7 @@ export function SimulatorScene() {
     fontScale,
     keyboardHeight,
     topInset,
+    shareFlow,
   } = useSimulatorViewModel();
   const isStacked = inputPanelWidth / fontScale < breakpoints.rowTextWidth;
   const resultCard = (
@@ -29,28 +31,41 @@ export function SimulatorScene() {
   );
 
   return (
-    <View style={[styles.scene, {paddingTop: topInset}]}>
-      <SimulatorHeader />
-      <View style={[styles.body, isTablet && styles.tabletBody]}>
-        <View style={[styles.outputs, {width: outputPanelWidth}]}>
-          {chartSize && <ChartPanel size={chartSize} />}
-          {isTablet && (
-            <ScrollView alwaysBounceVertical={false}>{resultCard}</ScrollView>
-          )}
-        </View>
-        <FormScrollView
-          keyboardHeight={keyboardHeight}
-          contentStyle={styles.inputs}>
-          {!isTablet && <View style={styles.panels}>{resultCard}</View>}
-          <ClubRow />
-          <View style={styles.panels}>
-            <ImpactPanel width={inputPanelWidth} isStacked={isStacked} />
-            <LaunchPanel />
+    <View style={styles.scene}>
+      {shareFlow.isSharing && (
+        <ShareCard
+          onReady={shareFlow.onCardReady}
+          onError={shareFlow.onCardError}
+        />
+      )}
+      <View
+        collapsable={false}
+        style={[styles.content, {paddingTop: topInset}]}>
+        <SimulatorHeader />
+        <View style={[styles.body, isTablet && styles.tabletBody]}>
+          <View style={[styles.outputs, {width: outputPanelWidth}]}>
+            {chartSize && <ChartPanel size={chartSize} />}
+            {isTablet && (
+              <ScrollView alwaysBounceVertical={false}>{resultCard}</ScrollView>
+            )}
           </View>
-        </FormScrollView>
+          <FormScrollView
+            keyboardHeight={keyboardHeight}
+            contentStyle={styles.inputs}>
+            {!isTablet && <View style={styles.panels}>{resultCard}</View>}
+            <ClubRow />
+            <View style={styles.panels}>
+              <ImpactPanel width={inputPanelWidth} isStacked={isStacked} />
+              <LaunchPanel />
+            </View>
+          </FormScrollView>
+        </View>
+        <ToastHost />
+        <ActionBar
+          isSharing={shareFlow.isSharing}
+          onShare={shareFlow.onShare}
+        />
       </View>
-      <ToastHost />
-      <ActionBar />
     </View>
   );
 }

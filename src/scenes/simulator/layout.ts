@@ -12,7 +12,7 @@ interface SimulatorLayout {
 }
 
 export const LEGEND_HEIGHT = 32;
-const TABLET_OUTPUT_SHARE = 0.54;
+const TABLET_OUTPUT_RATIO = 0.54;
 const MIN_CHART_HEIGHT = 156;
 const MAX_PHONE_CHART_HEIGHT = 300;
 /** Height of everything except the chart, from the header to the impact panel, plus the bottom bars. */
@@ -32,7 +32,7 @@ export function computeSimulatorLayout(
   const isTablet = safeArea.width >= breakpoints.tabletWidth;
   const fullWidth = safeArea.width - 2 * spacing.md;
   const outputPanelWidth = isTablet
-    ? Math.round(fullWidth * TABLET_OUTPUT_SHARE)
+    ? Math.round(fullWidth * TABLET_OUTPUT_RATIO)
     : fullWidth;
   const chartHeight = isTablet
     ? Math.max(

@@ -6,6 +6,7 @@ import {useActiveField} from '@/components/ActiveField';
 import {useKeyboardHeight} from '@/context/useKeyboardHeight';
 import {useFontScale} from '@/theme/useFontScale';
 import {computeSimulatorLayout} from './layout';
+import {useShareFlow} from './share-card/useShareFlow';
 
 export function useSimulatorViewModel() {
   const frame = useSafeAreaFrame();
@@ -27,5 +28,6 @@ export function useSimulatorViewModel() {
     fontScale,
     keyboardHeight,
     topInset: insets.top,
+    shareFlow: useShareFlow(),
   };
 }

@@ -100,10 +100,15 @@ describe('when writes are rejected', () => {
     }),
   );
 
-  it('keeps a changed setting and shows the toast', async () => {
+  it('keeps a changed setting', async () => {
     await pressControls('Settings', 'Metres');
 
     expect(getControl('Metres')).toBeChecked();
+  });
+
+  it('shows the toast for a changed setting', async () => {
+    await pressControls('Settings', 'Metres');
+
     expect(
       screen.getByText("Couldn't save — storage unavailable"),
     ).toBeOnTheScreen();

@@ -94,7 +94,7 @@ it('plays one haptic tick for each changed step of a drag', async () => {
 it('routes a diagram drag near the path arrow to pathDeg', async () => {
   await renderApp();
 
-  dragSurface('impact-diagram', {x: 70, y: 30}, {x: -12, y: 0});
+  dragSurface('impact-diagram', {x: 20, y: 40}, {x: -12, y: 0});
 
   expect(getField('Swing path')).toHaveDisplayValue('−5.0°');
   expect(getField('Face angle')).toHaveDisplayValue('0.0°');
@@ -103,7 +103,7 @@ it('routes a diagram drag near the path arrow to pathDeg', async () => {
 it('keeps both angles when the diagram is touched away from a handle', async () => {
   await renderApp();
 
-  dragSurface('impact-diagram', {x: 130, y: 140}, {x: 0, y: 0});
+  dragSurface('impact-diagram', {x: 80, y: 120}, {x: 0, y: 0});
 
   expect(screen.getByText('Face square to path → no curve')).toBeOnTheScreen();
 });

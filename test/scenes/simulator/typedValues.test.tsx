@@ -3,7 +3,7 @@ import {AccessibilityInfo, Platform} from 'react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
 import {advanceTime, renderApp} from '../../support/renderApp';
 import {
-  dragSlider,
+  emitSliderEvent,
   enterValue,
   getField,
   typeDraft,
@@ -47,12 +47,19 @@ it.each([
   expect(await measureShakeOffset(label)).not.toBe(0);
 });
 
-it('shows and announces the limits after a rejected value', async () => {
+it('shows the limits after a rejected value', async () => {
   await renderApp();
 
   enterValue('Face angle', '35');
 
   expect(screen.getByText('−20 to 20')).toBeOnTheScreen();
+});
+
+it('announces the limits after a rejected value', async () => {
+  await renderApp();
+
+  enterValue('Face angle', '35');
+
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Enter a number from −20 to 20',
   );
@@ -76,11 +83,22 @@ it('steps from the draft when a step button is pressed during editing', async ()
   expect(getField('Face angle')).toHaveDisplayValue('+7.5°');
 });
 
-it('applies the draft before a slider drag', async () => {
+it('applies the draft when the keyboard hides without a blur', async () => {
+  const {services} = await renderApp();
+  typeDraft('Face angle', '7');
+  act(() => services.keyboard.emitHeight(300));
+
+  act(() => services.keyboard.emitHeight(0));
+
+  expect(getField('Face angle')).toHaveDisplayValue('+7.0°');
+});
+
+it('applies the draft when its slider is touched without movement', async () => {
   await renderApp();
   typeDraft('Face angle', '7');
 
-  await dragSlider('Swing path', [42]);
+  emitSliderEvent('Face angle', 'SlidingStart', 40);
+  emitSliderEvent('Face angle', 'SlidingComplete', 40);
 
   expect(getField('Face angle')).toHaveDisplayValue('+7.0°');
 });

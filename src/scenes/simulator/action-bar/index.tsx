@@ -5,12 +5,25 @@ import {SaveButton} from '../save-button';
 import {styles} from './styles';
 import {useActionBarViewModel} from './useActionBarViewModel';
 
-export function ActionBar() {
+interface ActionBarProps {
+  isSharing: boolean;
+  onShare: () => void;
+}
+
+export function ActionBar({isSharing, onShare}: ActionBarProps) {
   const {isGhostOn, onToggleGhost, onResetShot} = useActionBarViewModel();
 
   return (
     <View style={styles.bar}>
       <SaveButton style={styles.action} />
+      <IconButton
+        icon="export-variant"
+        label={translate('share.action')}
+        labelColor="text"
+        isBusy={isSharing}
+        onPress={onShare}
+        style={styles.action}
+      />
       <IconButton
         role="switch"
         aria-checked={isGhostOn}

@@ -3,11 +3,12 @@ import {MaxFontScaleContext} from '@/components/Text';
 import {translate} from '@/i18n';
 import type {Size} from '@/types/geometry';
 import {GhostLegend} from '../ghost-legend';
+import {RangeView} from '../range';
 import {SideChart} from '../side-chart';
 import {TopDownChart} from '../top-down-chart';
 import {useChartPanelViewModel} from './useChartPanelViewModel';
 
-const CHARTS = {top: TopDownChart, side: SideChart};
+const CHARTS = {top: TopDownChart, side: SideChart, '3d': RangeView};
 
 interface ChartPanelProps {
   size: Size;

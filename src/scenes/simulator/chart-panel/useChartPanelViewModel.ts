@@ -1,26 +1,17 @@
 import {useAppSelector} from '@/data/redux/hooks';
-import {
-  selectCurrentShot,
-  selectGhostShot,
-  selectHasComputeFailed,
-  selectIsGhostOn,
-} from '@/data/redux/session';
-import {selectUnits, selectView} from '@/data/redux/settings';
+import {selectHasComputeFailed, selectIsGhostOn} from '@/data/redux/session';
 import {translate} from '@/i18n';
-import {getShotNotes} from '../shotNotes';
+import {useChartData} from '../useChartData';
 
 export function useChartPanelViewModel() {
-  const shot = useAppSelector(selectCurrentShot);
+  const chartData = useChartData();
   const hasComputeFailed = useAppSelector(selectHasComputeFailed);
 
   return {
-    shot,
-    ghost: useAppSelector(selectGhostShot),
-    isGhostOn: useAppSelector(selectIsGhostOn),
-    view: useAppSelector(selectView),
-    units: useAppSelector(selectUnits),
+    ...chartData,
     notes: hasComputeFailed
       ? [translate('simulator.note.computeFailed')]
-      : getShotNotes(shot),
+      : chartData.notes,
+    isGhostOn: useAppSelector(selectIsGhostOn),
   };
 }

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {RichText} from '@/components/RichText';
 import {Text} from '@/components/Text';
+import {getDefaultShotName} from '@/features/history';
 import {describeDifference} from '@/features/shot';
 import {translate} from '@/i18n';
 import {colors} from '@/theme';
@@ -30,27 +31,39 @@ interface GhostLegendProps {
   placeholder?: string;
 }
 
+/** "Ghost: Fade", or "Ghost: Driver Fade" beside a shot with another club. */
+function describeGhost(ghost: Shot, shot: Shot): string {
+  const label =
+    ghost.inputs.clubId === shot.inputs.clubId
+      ? ghost.result.label
+      : getDefaultShotName(ghost.inputs);
+  return translate('simulator.legend.ghost', {label});
+}
+
 export function GhostLegend({
   shot,
   ghost,
   units,
   placeholder,
 }: GhostLegendProps) {
+  const differenceParts = ghost
+    ? describeDifference(shot.result, ghost.result, units)
+    : [];
+
   return (
     <View style={styles.legend}>
       {DASH_SAMPLE}
       <View accessible style={styles.texts}>
         <Text variant="caption" color="ghost">
-          {ghost
-            ? translate('simulator.legend.ghost', {label: ghost.result.label})
-            : placeholder}
+          {ghost ? describeGhost(ghost, shot) : placeholder}
         </Text>
-        {ghost && (
-          <RichText
-            variant="caption"
-            color="textSecondary"
-            parts={describeDifference(shot.result, ghost.result, units)}
-          />
+        {differenceParts.length > 0 && (
+          <View style={styles.difference}>
+            <Text variant="caption">
+              {translate('simulator.legend.differencePrefix')}
+            </Text>
+            <RichText variant="caption" parts={differenceParts} />
+          </View>
         )}
       </View>
     </View>

@@ -17,4 +17,5 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
+  difference: {flexDirection: 'row', gap: spacing.xs},
 });

@@ -4,7 +4,7 @@ import {AngleControl} from './AngleControl';
 import {DraggableDiagram} from './DraggableDiagram';
 import {styles} from './styles';
 
-const DIAGRAM_WIDTH_SHARE = 0.45;
+const DIAGRAM_WIDTH_RATIO = 0.45;
 const STACKED_DIAGRAM_SIZE = 190;
 
 interface ImpactPanelProps {
@@ -19,7 +19,7 @@ export function ImpactPanel({width, isStacked}: ImpactPanelProps) {
         size={
           isStacked
             ? STACKED_DIAGRAM_SIZE
-            : Math.round(width * DIAGRAM_WIDTH_SHARE)
+            : Math.round(width * DIAGRAM_WIDTH_RATIO)
         }
       />
       <View style={isStacked ? styles.stackedControls : styles.controls}>

@@ -3,7 +3,7 @@ import type {InputName} from '@/types/shot';
 import {InputRow} from './InputRow';
 import {styles} from './styles';
 
-const INPUT_NAMES: InputName[] = [
+const LAUNCH_INPUT_NAMES: InputName[] = [
   'loftDeg',
   'attackDeg',
   'ballSpeedMph',
@@ -13,7 +13,7 @@ const INPUT_NAMES: InputName[] = [
 export function LaunchPanel() {
   return (
     <Panel style={styles.panel}>
-      {INPUT_NAMES.map(name => (
+      {LAUNCH_INPUT_NAMES.map(name => (
         <InputRow key={name} name={name} />
       ))}
     </Panel>

@@ -16,7 +16,7 @@ import {
   formatSideSpin,
   formatWholeAngle,
 } from '@/utils/format';
-import {getResultCardLayout} from './layout';
+import {getResultCardLayout, STAT_WIDTHS, type StatName} from './layout';
 import {styles} from './styles';
 
 interface ResultCardProps {
@@ -35,13 +35,23 @@ export function ResultCard({
 }: ResultCardProps) {
   const layout = getResultCardLayout(textWidth);
   const cause = describeCause(inputs);
-  const details = [
-    {name: 'apex', value: formatHeight(result.apexM, units)},
-    {name: 'descent', value: formatWholeAngle(result.descentDeg)},
-    {name: 'start', value: formatDirection(result.startDirDeg)},
-    {name: 'spinAxis', value: formatDirection(result.spinAxisDeg)},
-    {name: 'sideSpin', value: formatSideSpin(result.sideSpinRpm)},
-  ] as const;
+
+  const renderStat = (
+    name: StatName,
+    value: string,
+    variant = layout.statVariant,
+  ) => (
+    <Stat
+      name={translate(`shot.stats.${name}`)}
+      value={value}
+      variant={variant}
+      style={
+        layout.isStacked
+          ? styles.stackedStat
+          : {minWidth: STAT_WIDTHS[name] * fontScale}
+      }
+    />
+  );
 
   const reserveLines = (variant: TextVariant, lineCount: number) => ({
     variant,
@@ -60,18 +70,8 @@ export function ResultCard({
           style={layout.isStacked ? styles.stackedLabel : styles.label}>
           {result.label}
         </Text>
-        <Stat
-          name={translate('shot.stats.carry')}
-          value={formatDistance(result.carryM, units)}
-          variant="title"
-          style={layout.isStacked ? styles.stackedStat : styles.carry}
-        />
-        <Stat
-          name={translate('shot.stats.offline')}
-          value={formatOffset(result.lateralM, units)}
-          variant="title"
-          style={layout.isStacked ? styles.stackedStat : styles.offline}
-        />
+        {renderStat('carry', formatDistance(result.carryM, units), 'title')}
+        {renderStat('offline', formatOffset(result.lateralM, units), 'title')}
       </View>
       <Text
         {...reserveLines(layout.faceToPathVariant, layout.faceToPathLineCount)}>
@@ -83,15 +83,11 @@ export function ResultCard({
         parts={cause.toTarget}
       />
       <View style={styles.details}>
-        {details.map(({name, value}) => (
-          <Stat
-            key={name}
-            name={translate(`shot.stats.${name}`)}
-            value={value}
-            variant={layout.statVariant}
-            style={layout.isStacked ? styles.stackedStat : styles[name]}
-          />
-        ))}
+        {renderStat('apex', formatHeight(result.apexM, units))}
+        {renderStat('descent', formatWholeAngle(result.descentDeg))}
+        {renderStat('start', formatDirection(result.startDirDeg))}
+        {renderStat('spinAxis', formatDirection(result.spinAxisDeg))}
+        {renderStat('sideSpin', formatSideSpin(result.sideSpinRpm))}
       </View>
     </Panel>
   );

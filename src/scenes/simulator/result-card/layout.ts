@@ -30,3 +30,16 @@ export function getResultCardLayout(textWidth: number): ResultCardLayout {
     isStacked,
   };
 }
+
+/** Minimum column widths, so that the columns keep their position while values change. */
+export const STAT_WIDTHS = {
+  carry: 68,
+  offline: 58,
+  apex: 38,
+  descent: 42,
+  start: 46,
+  spinAxis: 48,
+  sideSpin: 72,
+};
+
+export type StatName = keyof typeof STAT_WIDTHS;

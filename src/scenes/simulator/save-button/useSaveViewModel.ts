@@ -29,8 +29,8 @@ export function useSaveViewModel() {
       setUnsavedName(null);
     },
     onSave: async (typedName: string) => {
-      const outcome = await dispatch(saveCurrentShot(typedName));
       setIsDialogOpen(false);
+      const outcome = await dispatch(saveCurrentShot(typedName));
       setUnsavedName(
         outcome === 'stored' || typedName === defaultName ? null : typedName,
       );

@@ -4,8 +4,9 @@ import type {ScreenPoint, Size} from '@/types/geometry';
 import {clamp} from '@/utils/math';
 import {MARGIN} from './scales';
 
-/** Width of the longest figure chip, "Carry 269 yd". */
+/** Width of the longest value chip, "Carry 269 yd". */
 const CHIP_WIDTH = 88;
+const CHIP_PITCH = sizes.chartChip + spacing.xs;
 const CHIP_PAIR_WIDTH = 2 * CHIP_WIDTH + spacing.xs;
 /** The smallest arcs that contain the carry and descent chips side by side, and stacked. */
 const MIN_ARC_FOR_ROW: Size = {width: 250, height: 70};
@@ -16,6 +17,7 @@ export function computeChipLayout(
   apex: ScreenPoint,
   landing: ScreenPoint,
   size: Size,
+  noteCount: number,
 ): Record<'apex' | 'landing' | 'notes', ViewStyle> {
   const arc: Size = {
     width: landing.x - MARGIN.left,
@@ -37,12 +39,13 @@ export function computeChipLayout(
   const apexBox = centerBox(apex.x, CHIP_WIDTH, aboveApex);
 
   function getLandingBox(): ViewStyle {
+    const rowInsideArc = centerBox(
+      MARGIN.left + 0.55 * arc.width,
+      CHIP_PAIR_WIDTH,
+      aboveGround,
+    );
     if (isArcAtLeast(MIN_ARC_FOR_ROW)) {
-      return centerBox(
-        MARGIN.left + 0.55 * arc.width,
-        CHIP_PAIR_WIDTH,
-        aboveGround,
-      );
+      return rowInsideArc;
     }
     if (isArcAtLeast(MIN_ARC_FOR_COLUMN)) {
       return centerBox(apex.x, CHIP_WIDTH, aboveGround);
@@ -56,11 +59,11 @@ export function computeChipLayout(
         bottom: aboveGround + spacing.xs,
       };
     }
-    return centerBox(
-      apex.x,
-      CHIP_PAIR_WIDTH,
-      aboveApex + sizes.chartChip + spacing.xs,
-    );
+    const isRowAboveApexFree =
+      aboveApex + (2 + noteCount) * CHIP_PITCH + spacing.xs <= size.height;
+    return isRowAboveApexFree
+      ? centerBox(apex.x, CHIP_PAIR_WIDTH, aboveApex + CHIP_PITCH)
+      : rowInsideArc;
   }
 
   const isLeftCornerWider =

@@ -6,6 +6,7 @@ import {
   ChartLayer,
   createLinePath,
   GhostTrace,
+  NoteChips,
   type ShotChartProps,
   ShotTrace,
 } from '@/components/Chart';
@@ -35,7 +36,12 @@ export function SideChart({shot, ghost, units, size, notes}: ShotChartProps) {
   const points = result.points.map(toScreenPoint);
   const apexPoint = findMinimum(points, point => point.y);
   const landingPoint = toScreenPoint(result.landingPoint);
-  const chipLayout = computeChipLayout(apexPoint, landingPoint, size);
+  const chipLayout = computeChipLayout(
+    apexPoint,
+    landingPoint,
+    size,
+    notes.length,
+  );
 
   const apex = formatHeight(result.apexM, units);
   const carry = formatDistance(result.carryM, units);
@@ -72,17 +78,15 @@ export function SideChart({shot, ghost, units, size, notes}: ShotChartProps) {
         <ShotTrace points={points} />
         <Circle cx={apexPoint.x} cy={apexPoint.y} r={3} fill={colors.text} />
       </ChartLayer>
-      <View style={[styles.figures, chipLayout.apex]}>
+      <View style={[styles.valueChips, chipLayout.apex]}>
         <ChartChip text={translate('charts.apex', {height: apex})} />
       </View>
-      <View style={[styles.figures, chipLayout.landing]}>
+      <View style={[styles.valueChips, chipLayout.landing]}>
         <ChartChip text={translate('charts.carry', {distance: carry})} />
         <ChartChip text={translate('charts.descent', {angle: descent})} />
       </View>
       <View style={[styles.notes, chipLayout.notes]}>
-        {notes.map(note => (
-          <ChartChip key={note} text={note} />
-        ))}
+        <NoteChips notes={notes} />
       </View>
     </ChartFrame>
   );

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '@/theme';
 
 export const styles = StyleSheet.create({
-  figures: {
+  valueChips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.xs,

@@ -6,6 +6,7 @@ import {
   ChartFrame,
   createLinePath,
   GhostTrace,
+  NoteChips,
   type ShotChartProps,
 } from '@/components/Chart';
 import {createTopDownScales, TopDownPlot} from '@/components/TopDownPlot';
@@ -38,6 +39,9 @@ export function TopDownChart({
   const dispersion = useMemo(() => computeDispersion(shot), [shot]);
   const extents = computeExtents(shot, ghost, dispersion);
   const {toScreenPoint} = createTopDownScales(extents, size);
+  // The chips use the corners farthest from the landing dot.
+  const isLandingFar = result.landingPoint.x > extents.downrangeM / 3;
+  const columnStyle = [styles.column, isLandingFar && styles.bottomUp];
   const description = translate('charts.description.top', {
     label: result.label,
     carry: formatDistance(result.carryM, units),
@@ -57,12 +61,13 @@ export function TopDownChart({
           <GhostTrace points={ghost.result.points.map(toScreenPoint)} />
         )}
       </TopDownPlot>
-      <DispersionCaption chartHeight={size.height} />
-      <View style={styles.chips}>
-        {notes.map(note => (
-          <ChartChip key={note} text={note} />
-        ))}
+      <View style={[columnStyle, styles.leftColumn]}>
+        <DispersionCaption chartHeight={size.height} />
+        {result.lateralM > 0 && <NoteChips notes={notes} />}
+      </View>
+      <View style={[columnStyle, styles.rightColumn]}>
         <ChartChip text={describeCurve(result.curveM, units)} />
+        {result.lateralM <= 0 && <NoteChips notes={notes} />}
       </View>
     </ChartFrame>
   );

@@ -1,26 +1,19 @@
 import {StyleSheet} from 'react-native';
+import {chipFrame} from '@/components/Chart';
 import {TOP_DOWN_MARGIN} from '@/components/TopDownPlot';
-import {colors, spacing} from '@/theme';
-
-const CHIP_BOTTOM = TOP_DOWN_MARGIN.bottom + spacing.xs;
+import {spacing} from '@/theme';
 
 export const styles = StyleSheet.create({
-  chips: {
-    alignItems: 'flex-end',
-    bottom: CHIP_BOTTOM,
+  column: {
+    bottom: TOP_DOWN_MARGIN.bottom + spacing.xs,
     gap: spacing.xs,
     position: 'absolute',
-    right: spacing.sm,
+    top: spacing.sm,
   },
-  dispersionCaption: {
-    backgroundColor: colors.scrim,
-    borderRadius: spacing.sm,
-    bottom: CHIP_BOTTOM,
-    left: TOP_DOWN_MARGIN.side,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    position: 'absolute',
-  },
+  leftColumn: {alignItems: 'flex-start', left: TOP_DOWN_MARGIN.side},
+  rightColumn: {alignItems: 'flex-end', right: spacing.sm},
+  bottomUp: {flexDirection: 'column-reverse'},
+  dispersionCaption: chipFrame,
   dispersionTitle: {
     alignItems: 'center',
     flexDirection: 'row',
