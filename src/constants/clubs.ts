@@ -12,6 +12,9 @@ interface ClubPreset {
   faceWeight: number;
 }
 
+/** The driver club speed of the golfer whom the presets describe. */
+export const PRESET_DRIVER_SPEED_MPH = 111;
+
 // prettier-ignore
 export const CLUB_PRESETS: Record<ClubId, ClubPreset> = {
   driver: {category: 'wood',  loftDeg: 10.5, ballSpeedMph: 165, spinRpm:  2600, attackDeg:  2,   smashFactor: 1.48, faceWeight: 0.85},

@@ -26,6 +26,16 @@ export function computeStartDirection(
   return faceWeight * faceDeg + (1 - faceWeight) * pathDeg;
 }
 
+/** The inverse of computeStartDirection for a given faceDeg - pathDeg. */
+export function solveFaceAndPath(
+  startDirDeg: number,
+  faceToPathDeg: number,
+  faceWeight: number,
+) {
+  const pathDeg = startDirDeg - faceWeight * faceToPathDeg;
+  return {faceDeg: pathDeg + faceToPathDeg, pathDeg};
+}
+
 function computeLaunchAngle({loftDeg, attackDeg}: ShotInputs): number {
   return Math.max(
     LAUNCH_LOFT_WEIGHT * loftDeg + LAUNCH_ATTACK_WEIGHT * attackDeg,

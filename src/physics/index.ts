@@ -3,4 +3,5 @@ export {
   computeLaunchConditions,
   computeStartDirection,
   MIN_LAUNCH_DEG,
+  solveFaceAndPath,
 } from './impact';

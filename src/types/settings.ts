@@ -9,5 +9,7 @@ export interface Settings {
   units: Units;
   ghostDefault: boolean;
   defaultClubId: ClubId;
+  /** Scales the presets that a club pick and Reset load. */
+  driverClubSpeedMph: number;
   lastView: ChartView;
 }

@@ -44,6 +44,13 @@ export interface FlightPoint extends GroundPoint {
   z: number;
 }
 
+/** A flight seen from above. */
+export interface GroundTrack {
+  points: GroundPoint[];
+  landingPoint: GroundPoint;
+  startDirDeg: number;
+}
+
 export interface Flight {
   /** Samples at equal time intervals from the tee, followed by landingPoint. */
   points: FlightPoint[];

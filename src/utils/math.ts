@@ -22,9 +22,8 @@ export function findMinimum<Item>(
   items: readonly Item[],
   getScore: (item: Item) => number,
 ): Item {
-  return items.reduce((best, item) =>
-    getScore(item) < getScore(best) ? item : best,
-  );
+  const scores = items.map(getScore);
+  return items[scores.indexOf(Math.min(...scores))]!;
 }
 
 export function toRadians(angleDeg: number): number {

@@ -16,6 +16,7 @@ const UNIT_SUFFIXES: Record<UnitName, RegExp> = {
 const DASH = /[−–—]/;
 const SPACE_AFTER_SIGN = /^([+-])\s+/;
 const THOUSANDS_SEPARATOR = /^([+-]?\d{1,3})[\s.,'’](?=\d{3}(?!\d))/;
+const SIDE_WORD = /^(left|right|l|r)|(left|right|l|r)$/i;
 const DECIMAL_NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 
 /**
@@ -35,4 +36,27 @@ export function parseNumber(text: string, unit: UnitName): number | null {
   const decimalText = ungroupedText.replace(',', '.');
 
   return DECIMAL_NUMBER.test(decimalText) ? Number(decimalText) : null;
+}
+
+/**
+ * Parses a value that is positive to the right, such as "26 yd R", "left 3" or "-3".
+ * A number with neither a side nor a sign keeps the side of currentValue.
+ */
+export function parseLateralNumber(
+  text: string,
+  unit: UnitName,
+  currentValue: number,
+): number | null {
+  const side = SIDE_WORD.exec(text.trim())?.[0].toLowerCase();
+  const numberText = text.trim().replace(SIDE_WORD, '');
+  const value = parseNumber(numberText, unit);
+  if (value === null) {
+    return null;
+  }
+  if (value < 0 || numberText.includes('+')) {
+    // A sign together with a side is ambiguous.
+    return side ? null : value;
+  }
+  const isLeft = side ? side.startsWith('l') : currentValue < 0;
+  return isLeft ? -value : value;
 }

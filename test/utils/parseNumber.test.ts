@@ -1,4 +1,4 @@
-import {parseNumber} from '@/utils/parseNumber';
+import {parseLateralNumber, parseNumber} from '@/utils/parseNumber';
 
 it.each([
   ['-4,5', 'degrees', -4.5],
@@ -38,3 +38,21 @@ it.each([
 ])('returns null for "%s" in degrees', text => {
   expect(parseNumber(text, 'degrees')).toBeNull();
 });
+
+it.each([
+  ['26 yd R', -5, 26],
+  ['26r', -5, 26],
+  ['Left 12', 5, -12],
+  ['12 yards left ', 5, -12],
+  ['-12', 5, -12],
+  ['+12', -5, 12],
+  ['12', -5, -12],
+  ['12', 0, 12],
+  ['-12 R', 5, null],
+  ['L', 5, null],
+])(
+  'parses the lateral value "%s" with currentValue %d as %s',
+  (text, currentValue, expectedValue) => {
+    expect(parseLateralNumber(text, 'yards', currentValue)).toBe(expectedValue);
+  },
+);

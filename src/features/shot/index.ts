@@ -1,6 +1,6 @@
 export {describeCause} from './cause';
 export {createClubInputs} from './clubInputs';
-export {describeDifference} from './comparison';
+export {describeCarryChange, describeDifference} from './comparison';
 export {
   describeAngle,
   describeAngles,
@@ -14,9 +14,13 @@ export {
   SPEED_ERROR_PERCENT,
 } from './dispersion';
 export {computeExtents, type Extents} from './extents';
-export {getGroundDistance, getStartLinePoint} from './ground';
+export {
+  getFinishDirection,
+  getGroundDistance,
+  getStartLinePoint,
+} from './ground';
 export {getLateralSign} from './handedness';
-export {getShotLabel} from './label';
+export {classifyCurve, getShotLabel} from './label';
 export {
   getShot,
   isFiniteResult,

@@ -1,6 +1,8 @@
 import {charts} from './charts';
 import {clubs} from './clubs';
+import {coaching} from './coaching';
 import {common} from './common';
+import {diagnosis} from './diagnosis';
 import {history} from './history';
 import {inputs} from './inputs';
 import {range} from './range';
@@ -13,7 +15,9 @@ import {units} from './units';
 export const en = {
   charts,
   clubs,
+  coaching,
   common,
+  diagnosis,
   history,
   inputs,
   range,

@@ -8,6 +8,12 @@ export const settings = {
     caption: 'Compare with the previous shot',
   },
   defaultClub: {label: 'Default club', caption: 'Loaded when Fadeline opens'},
+  driverSpeed: {
+    label: 'My driver speed',
+    carry: 'Carries {{distance}}',
+    effect:
+      'Your club-head speed scales every club to you, from the next club you pick or the next Reset.',
+  },
   about: {
     title: 'About the model',
     summary:

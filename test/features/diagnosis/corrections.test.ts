@@ -1,0 +1,98 @@
+import {
+  getCoaching,
+  needsCorrection,
+  suggestCorrections,
+} from '@/features/diagnosis';
+import {createInputs, createShot} from '../../support/shots';
+
+const PULL_SLICE = {faceDeg: -1, pathDeg: -8};
+
+it.each([
+  ['a square drive', {}, false],
+  ['a fade that returns to the target', {faceDeg: -2.5, pathDeg: -4}, false],
+  ['a "Straight" drive that finishes 3° off line', {faceDeg: 1}, true],
+  ['a slice that finishes on line', {faceDeg: -8, pathDeg: -14.5}, true],
+])('evaluates needsCorrection for %s', (_name, overrides, expected) => {
+  expect(needsCorrection(createShot(overrides))).toBe(expected);
+});
+
+it('changes only the path, only the face, or squares both', () => {
+  expect(suggestCorrections(createInputs(PULL_SLICE))).toMatchObject([
+    {kind: 'path', inputs: {faceDeg: -1}},
+    {kind: 'face', inputs: {pathDeg: -8}},
+    {kind: 'both', inputs: {faceDeg: 0, pathDeg: 0}},
+  ]);
+});
+
+it.each([
+  ['pathDeg', 0],
+  ['faceDeg', 1],
+])(
+  'lands nearer to the target line than both adjacent values of %s',
+  (name, correctionIndex) => {
+    const {inputs, result} = suggestCorrections(createInputs(PULL_SLICE))[
+      correctionIndex
+    ];
+
+    const adjacentOffsetsM = [-0.5, 0.5].map(step =>
+      Math.abs(
+        createShot({...inputs, [name]: inputs[name] + step}).result.lateralM,
+      ),
+    );
+
+    expect(Math.abs(result.lateralM)).toBeLessThan(
+      Math.min(...adjacentOffsetsM),
+    );
+  },
+);
+
+it.each([
+  ['the path for a wedge', {clubId: 'sw', faceDeg: 8}, ['face']],
+  ['a repeat of the path change', {pathDeg: -7}, ['path', 'face']],
+  [
+    'a face change that would still be a slice',
+    {faceDeg: -2, pathDeg: -20},
+    ['path', 'both'],
+  ],
+  ['every correction for a shot that needs none', {}, []],
+])('omits %s', (_name, overrides, expectedKinds) => {
+  expect(
+    suggestCorrections(createInputs(overrides)).map(
+      correction => correction.kind,
+    ),
+  ).toEqual(expectedKinds);
+});
+
+it.each([
+  [
+    {faceDeg: 4},
+    /stronger grip.*to the right.*left hand/,
+    /stronger grip.*further left/,
+  ],
+  [
+    {faceDeg: 4, handedness: 'left'},
+    /stronger grip.*to the left.*right hand/,
+    /stronger grip.*further right/,
+  ],
+  [{faceDeg: -4}, /weaker grip.*to the left/, /weaker grip.*further right/],
+  [{pathDeg: -6}, /shoulders further right/, /behind the ball/],
+  [
+    {pathDeg: -6, handedness: 'left'},
+    /shoulders further left/,
+    /behind the ball/,
+  ],
+  [{pathDeg: 6}, /shoulders further left/, /nearer the target/],
+  [{faceDeg: 4, pathDeg: -6}, /stronger grip/, /behind the ball/],
+])(
+  'coaches the change from %j to square',
+  (overrides, expectedCheck, expectedDrill) => {
+    const missInputs = createInputs(overrides);
+
+    expect(
+      getCoaching(missInputs, {...missInputs, faceDeg: 0, pathDeg: 0}),
+    ).toEqual({
+      check: expect.stringMatching(expectedCheck),
+      drill: expect.stringMatching(expectedDrill),
+    });
+  },
+);
