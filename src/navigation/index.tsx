@@ -6,6 +6,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {PropsWithChildren} from 'react';
 import {ActiveFieldProvider} from '@/components/ActiveField';
+import {DiagnosisScene} from '@/scenes/diagnosis';
 import {HistoryScene} from '@/scenes/history';
 import {SettingsScene} from '@/scenes/settings';
 import {SimulatorScene} from '@/scenes/simulator';
@@ -46,6 +47,12 @@ export function AppNavigator() {
             name="Settings"
             component={SettingsScene}
             options={{presentation: 'modal'}}
+          />
+          <Stack.Screen
+            name="Diagnosis"
+            component={DiagnosisScene}
+            // On iOS, a downward drag of the landing point would otherwise dismiss the sheet.
+            options={{presentation: 'modal', gestureEnabled: false}}
           />
         </Stack.Navigator>
       </NavigationContainer>

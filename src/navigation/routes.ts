@@ -8,6 +8,7 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Settings: undefined;
+  Diagnosis: undefined;
 };
 
 // Types useNavigation in the scenes, which do not import from navigation/.

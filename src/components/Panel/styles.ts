@@ -9,5 +9,6 @@ export const styles = StyleSheet.create({
     borderWidth: sizes.border,
     overflow: 'hidden',
   },
+  selected: {borderColor: colors.tracer},
   onSheet: {backgroundColor: colors.chrome},
 });

@@ -9,7 +9,7 @@ import {createLinePath} from '../Chart';
 import {styles} from './styles';
 
 /** The lateral extent is at least this fraction of the carry, so that equal angles look equal for every club. */
-const MIN_LATERAL_RATIO = 0.16;
+const MIN_LATERAL_RATIO = 0.21;
 const MIN_EXTENT_M = 1;
 
 interface ShotThumbnailProps {

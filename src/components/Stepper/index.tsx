@@ -9,6 +9,8 @@ import type {StepperProps} from './types';
 import {useRejectionFeedback} from './useRejectionFeedback';
 import {useStepperState} from './useStepperState';
 
+export type {StepperProps};
+
 // The iOS number pads have no minus key.
 const SIGNED_KEYBOARD_TYPE =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';

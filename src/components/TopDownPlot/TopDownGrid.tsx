@@ -11,6 +11,7 @@ import {AxisLabels, ChartLayer, createGridPath, getTicks} from '../Chart';
 import {createTopDownScales, type GroundExtents, MARGIN} from './scales';
 
 const MIN_DOWNRANGE_TICK_SPACING = 26;
+const MAX_DOWNRANGE_TICK_COUNT = 9;
 const MIN_LATERAL_TICK_SPACING = 44;
 /** A label above this y would be clipped by the panel's rounded corner. */
 const MIN_LABEL_Y = 14;
@@ -43,7 +44,10 @@ export const TopDownGrid = memo(function TopDownGridView({
     downrangeScale,
     downrangeScale.invert(MIN_LABEL_Y),
     unit,
-    MIN_DOWNRANGE_TICK_SPACING,
+    Math.max(
+      MIN_DOWNRANGE_TICK_SPACING,
+      size.height / MAX_DOWNRANGE_TICK_COUNT,
+    ),
   ).map(({value, valueM}) => ({
     label: String(value),
     position: downrangeScale(valueM),

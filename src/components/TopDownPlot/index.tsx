@@ -4,7 +4,7 @@ import {getStartLinePoint} from '@/features/shot';
 import {colors} from '@/theme';
 import type {Size} from '@/types/geometry';
 import type {Units} from '@/types/settings';
-import type {GroundPoint} from '@/types/shot';
+import type {GroundTrack} from '@/types/shot';
 import {ChartLayer, createLinePath, ShotTrace} from '../Chart';
 import {createTopDownScales, type GroundExtents} from './scales';
 import {TopDownGrid} from './TopDownGrid';
@@ -14,13 +14,6 @@ export {
   type GroundExtents,
   MARGIN as TOP_DOWN_MARGIN,
 } from './scales';
-
-/** A flight seen from above. */
-export interface GroundTrack {
-  points: GroundPoint[];
-  landingPoint: GroundPoint;
-  startDirDeg: number;
-}
 
 interface TopDownPlotProps extends PropsWithChildren {
   track: GroundTrack;

@@ -4,12 +4,13 @@ import {MAX_SHOT_NAME_LENGTH} from '@/constants/history';
 import {INPUT_RANGES} from '@/constants/inputs';
 import {
   CHART_VIEWS,
+  DRIVER_SPEED_RANGE,
   HANDEDNESS_OPTIONS,
   UNIT_OPTIONS,
 } from '@/constants/settings';
+import type {NumericRange} from '@/types/numericRange';
 import type {SavedShot} from '@/types/savedShot';
 import type {Settings} from '@/types/settings';
-import type {InputName} from '@/types/shot';
 
 /** The valid part of a stored state. isFullyValid is false if anything was dropped. */
 export interface ValidatedState<State> {
@@ -21,8 +22,7 @@ export type StateValidator<State> = (
   storedState: Record<string, unknown>,
 ) => ValidatedState<State>;
 
-function createInputSchema(name: InputName) {
-  const {min, max, step} = INPUT_RANGES[name];
+function createRangeSchema({min, max, step}: NumericRange) {
   return z.number().min(min).max(max).multipleOf(step);
 }
 
@@ -32,12 +32,12 @@ const savedShotSchema: z.ZodType<SavedShot> = z.object({
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
   inputs: z.object({
-    faceDeg: createInputSchema('faceDeg'),
-    pathDeg: createInputSchema('pathDeg'),
-    loftDeg: createInputSchema('loftDeg'),
-    attackDeg: createInputSchema('attackDeg'),
-    ballSpeedMph: createInputSchema('ballSpeedMph'),
-    spinRpm: createInputSchema('spinRpm'),
+    faceDeg: createRangeSchema(INPUT_RANGES.faceDeg),
+    pathDeg: createRangeSchema(INPUT_RANGES.pathDeg),
+    loftDeg: createRangeSchema(INPUT_RANGES.loftDeg),
+    attackDeg: createRangeSchema(INPUT_RANGES.attackDeg),
+    ballSpeedMph: createRangeSchema(INPUT_RANGES.ballSpeedMph),
+    spinRpm: createRangeSchema(INPUT_RANGES.spinRpm),
     clubId: z.enum(CLUB_IDS),
     handedness: z.enum(HANDEDNESS_OPTIONS),
   }),
@@ -52,6 +52,7 @@ const settingsSchema = z.strictObject({
   units: z.enum(UNIT_OPTIONS),
   ghostDefault: z.boolean(),
   defaultClubId: z.enum(CLUB_IDS),
+  driverClubSpeedMph: createRangeSchema(DRIVER_SPEED_RANGE),
   lastView: z.enum(CHART_VIEWS),
 }) satisfies z.ZodType<Settings>;
 

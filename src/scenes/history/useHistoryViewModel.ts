@@ -5,7 +5,7 @@ import {
   selectSavedShots,
 } from '@/data/redux/history';
 import {useAppDispatch, useAppSelector} from '@/data/redux/hooks';
-import {replaceInputs} from '@/data/redux/session';
+import {loadShot} from '@/data/redux/session';
 import type {SavedShot} from '@/types/savedShot';
 import type {DialogRequest} from './types';
 
@@ -30,7 +30,7 @@ export function useHistoryViewModel() {
     onOpenSimulator: openSimulator,
     onOpenShot: useCallback(
       (shot: SavedShot) => {
-        dispatch(replaceInputs(shot.inputs));
+        dispatch(loadShot(shot.inputs));
         openSimulator();
       },
       [dispatch, openSimulator],

@@ -9,6 +9,6 @@ export const styles = StyleSheet.create({
     borderRadius: radii.pill,
     paddingHorizontal: 5,
   },
-  fullBleed: {marginHorizontal: -spacing.md},
+  fullBleed: {marginHorizontal: -spacing.md, marginTop: -spacing.xs},
   privacy: {padding: spacing.lg, textAlign: 'center'},
 });

@@ -22,6 +22,7 @@ export function SimulatorScene() {
     inputPanelWidth,
     fontScale,
     keyboardHeight,
+    loadCount,
     topInset,
     shareFlow,
   } = useSimulatorViewModel();
@@ -51,6 +52,7 @@ export function SimulatorScene() {
           </View>
           <FormScrollView
             keyboardHeight={keyboardHeight}
+            scrollResetKey={loadCount}
             contentStyle={styles.inputs}>
             {!isTablet && <View style={styles.panels}>{resultCard}</View>}
             <ClubRow />

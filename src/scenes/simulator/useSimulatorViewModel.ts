@@ -4,6 +4,8 @@ import {
 } from 'react-native-safe-area-context';
 import {useActiveField} from '@/components/ActiveField';
 import {useKeyboardHeight} from '@/context/useKeyboardHeight';
+import {useAppSelector} from '@/data/redux/hooks';
+import {selectLoadCount} from '@/data/redux/session';
 import {useFontScale} from '@/theme/useFontScale';
 import {computeSimulatorLayout} from './layout';
 import {useShareFlow} from './share-card/useShareFlow';
@@ -27,6 +29,7 @@ export function useSimulatorViewModel() {
     ...computeSimulatorLayout(safeArea, keyboardOverlap, fontScale),
     fontScale,
     keyboardHeight,
+    loadCount: useAppSelector(selectLoadCount),
     topInset: insets.top,
     shareFlow: useShareFlow(),
   };

@@ -120,3 +120,32 @@ describe('when writes are rejected', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 });
+
+describe('a driver speed of 94 mph', () => {
+  let services;
+
+  beforeEach(async () => {
+    ({services} = await renderApp());
+    await pressControls('Settings');
+    enterValue('My driver speed', '94');
+  });
+
+  it('shows the resulting carry', () => {
+    expect(screen.getByText('Carries 220 yd')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Reset', '220 yd'],
+    ['7-Iron', '133 yd'],
+  ])('scales what %s loads', async (controlName, expectedCarry) => {
+    await pressControls('Done', controlName);
+
+    expect(screen.getByLabelText(`Carry: ${expectedCarry}`)).toBeOnTheScreen();
+  });
+
+  it('scales the shot at the next launch', async () => {
+    await relaunchApp(services);
+
+    expect(screen.getByText('Club speed ≈ 94 mph')).toBeOnTheScreen();
+  });
+});

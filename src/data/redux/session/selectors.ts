@@ -5,6 +5,9 @@ import type {RootState} from '../types';
 export const selectInputs = (state: RootState) => state.session.inputs;
 export const selectClubId = (state: RootState) => state.session.inputs.clubId;
 export const selectIsGhostOn = (state: RootState) => state.session.isGhostOn;
+export const selectIsGhostPinned = (state: RootState) =>
+  state.session.isGhostPinned;
+export const selectLoadCount = (state: RootState) => state.session.loadCount;
 
 export function selectHasComputeFailed({session}: RootState): boolean {
   return session.inputs !== session.validInputs;

@@ -15,16 +15,26 @@ export interface SessionState {
   committedInputs: ShotInputs;
   ghostInputs: ShotInputs | null;
   isGhostOn: boolean;
+  /** While true, a commit leaves ghostInputs unchanged. */
+  isGhostPinned: boolean;
+  /** Counts the shots loaded from other scenes; the Simulator scrolls to the result of each. */
+  loadCount: number;
 }
 
 function createSessionState(settings: Settings): SessionState {
-  const inputs = createClubInputs(settings.defaultClubId, settings.handedness);
+  const inputs = createClubInputs(
+    settings.defaultClubId,
+    settings.handedness,
+    settings.driverClubSpeedMph,
+  );
   return {
     inputs,
     validInputs: inputs,
     committedInputs: inputs,
     ghostInputs: null,
     isGhostOn: settings.ghostDefault,
+    isGhostPinned: false,
+    loadCount: 0,
   };
 }
 
@@ -43,8 +53,17 @@ function commitValidInputs(state: SessionState): void {
   if (shallowEqual(state.validInputs, state.committedInputs)) {
     return;
   }
-  state.ghostInputs = state.committedInputs;
+  if (!state.isGhostPinned) {
+    state.ghostInputs = state.committedInputs;
+  }
   state.committedInputs = state.validInputs;
+}
+
+function loadInputs(state: SessionState, inputs: ShotInputs): void {
+  state.isGhostPinned = false;
+  state.loadCount += 1;
+  applyInputs(state, inputs);
+  commitValidInputs(state);
 }
 
 const sessionSlice = createSlice({
@@ -62,6 +81,24 @@ const sessionSlice = createSlice({
       applyInputs(state, action.payload);
       commitValidInputs(state);
     },
+    loadShot(state, action: PayloadAction<ShotInputs>) {
+      loadInputs(state, action.payload);
+    },
+    loadCorrection(
+      state,
+      action: PayloadAction<{
+        correctedInputs: ShotInputs;
+        missInputs: ShotInputs;
+      }>,
+    ) {
+      loadInputs(state, action.payload.correctedInputs);
+      state.ghostInputs = action.payload.missInputs;
+      state.isGhostOn = true;
+      state.isGhostPinned = true;
+    },
+    toggleGhostPin(state) {
+      state.isGhostPinned = !state.isGhostPinned;
+    },
     toggleGhost(state) {
       state.isGhostOn = !state.isGhostOn;
     },
@@ -77,6 +114,14 @@ const sessionSlice = createSlice({
     }),
 });
 
-export const {startSession, setInput, commitInput, replaceInputs, toggleGhost} =
-  sessionSlice.actions;
+export const {
+  startSession,
+  setInput,
+  commitInput,
+  replaceInputs,
+  loadShot,
+  loadCorrection,
+  toggleGhostPin,
+  toggleGhost,
+} = sessionSlice.actions;
 export const sessionReducer = sessionSlice.reducer;

@@ -9,9 +9,10 @@ import {replaceInputs, startSession} from './slice';
 export function changeClub(clubId: ClubId): AppThunk {
   return (dispatch, getState) => {
     const {faceDeg, pathDeg, handedness} = selectInputs(getState());
+    const {driverClubSpeedMph} = selectSettings(getState());
     dispatch(
       replaceInputs({
-        ...createClubInputs(clubId, handedness),
+        ...createClubInputs(clubId, handedness, driverClubSpeedMph),
         faceDeg,
         pathDeg,
       }),
@@ -22,9 +23,15 @@ export function changeClub(clubId: ClubId): AppThunk {
 /** Reloads the current club's preset with the handedness from the settings. */
 export function resetShot(): AppThunk {
   return (dispatch, getState) => {
-    const {handedness} = selectSettings(getState());
+    const {handedness, driverClubSpeedMph} = selectSettings(getState());
     dispatch(
-      replaceInputs(createClubInputs(selectClubId(getState()), handedness)),
+      replaceInputs(
+        createClubInputs(
+          selectClubId(getState()),
+          handedness,
+          driverClubSpeedMph,
+        ),
+      ),
     );
   };
 }

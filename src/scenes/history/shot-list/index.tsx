@@ -1,5 +1,5 @@
-import {FlatList, View} from 'react-native';
-import {Icon} from '@/components/Icon';
+import {FlatList} from 'react-native';
+import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {getHistoryFullMessage} from '@/features/history';
 import {translate} from '@/i18n';
@@ -9,12 +9,7 @@ import {styles} from './styles';
 import {useShotListViewModel} from './useShotListViewModel';
 
 const FULL_NOTICE = (
-  <View style={styles.notice}>
-    <Icon name="alert-circle" color="tracer" />
-    <Text variant="label" style={styles.noticeText}>
-      {getHistoryFullMessage()}
-    </Text>
-  </View>
+  <Notice message={getHistoryFullMessage()} style={styles.notice} />
 );
 
 const SWIPE_HINT = (

@@ -1,16 +1,14 @@
-import {View} from 'react-native';
-import {type ImpactAngles, ImpactDiagram} from '@/components/ImpactDiagram';
+import {CaptionedDiagram} from '@/components/CaptionedDiagram';
+import type {ImpactAngles} from '@/components/ImpactDiagram';
 import {Panel} from '@/components/Panel';
 import {RichText} from '@/components/RichText';
 import {Text} from '@/components/Text';
 import {FACE_ERROR_DEG, SPEED_ERROR_PERCENT} from '@/features/shot';
 import {translate} from '@/i18n';
-import {useFontScale} from '@/theme/useFontScale';
 import {parseTextParts} from '@/utils/textParts';
 import {styles} from './styles';
 
 const EXAMPLE_ANGLES = {faceDeg: 3, pathDeg: -8};
-const MIN_SUMMARY_WIDTH = 110;
 
 const EXPLANATIONS = [
   translate('settings.about.dPlane'),
@@ -35,21 +33,17 @@ function renderParagraph(text: string) {
 }
 
 export function AboutModel({handedness}: Pick<ImpactAngles, 'handedness'>) {
-  const fontScale = useFontScale();
-
   return (
     <Panel isOnSheet style={styles.panel}>
       <Text role="heading" variant="heading">
         {translate('settings.about.title')}
       </Text>
-      <View style={styles.figure}>
-        <ImpactDiagram angles={{...EXAMPLE_ANGLES, handedness}} size={150} />
+      <CaptionedDiagram angles={{...EXAMPLE_ANGLES, handedness}}>
         <RichText
           variant="body"
           parts={parseTextParts(translate('settings.about.summary'))}
-          style={[styles.summary, {flexBasis: MIN_SUMMARY_WIDTH * fontScale}]}
         />
-      </View>
+      </CaptionedDiagram>
       {EXPLANATIONS.map(renderParagraph)}
       <Text role="heading" variant="subheading" style={styles.limitsTitle}>
         {translate('settings.about.limitsTitle')}

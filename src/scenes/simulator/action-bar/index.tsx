@@ -1,6 +1,9 @@
 import {View} from 'react-native';
+import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
+import {MaxFontScaleContext} from '@/components/Text';
 import {translate} from '@/i18n';
+import {maxFontScales} from '@/theme';
 import {SaveButton} from '../save-button';
 import {styles} from './styles';
 import {useActionBarViewModel} from './useActionBarViewModel';
@@ -11,7 +14,13 @@ interface ActionBarProps {
 }
 
 export function ActionBar({isSharing, onShare}: ActionBarProps) {
-  const {isGhostOn, onToggleGhost, onResetShot} = useActionBarViewModel();
+  const {
+    isGhostOn,
+    hasDiagnosisIcon,
+    onOpenDiagnosis,
+    onToggleGhost,
+    onResetShot,
+  } = useActionBarViewModel();
 
   return (
     <View style={styles.bar}>
@@ -41,6 +50,14 @@ export function ActionBar({isSharing, onShare}: ActionBarProps) {
         onPress={onResetShot}
         style={styles.action}
       />
+      <MaxFontScaleContext value={maxFontScales.pinned}>
+        <Button
+          label={translate('diagnosis.title')}
+          icon={hasDiagnosisIcon ? 'target' : undefined}
+          onPress={onOpenDiagnosis}
+          style={styles.diagnosisButton}
+        />
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -9,4 +9,5 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   action: {flexGrow: 1},
+  diagnosisButton: {flexGrow: 1, marginLeft: spacing.xs},
 });

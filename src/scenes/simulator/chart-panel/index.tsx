@@ -6,6 +6,7 @@ import {GhostLegend} from '../ghost-legend';
 import {RangeView} from '../range';
 import {SideChart} from '../side-chart';
 import {TopDownChart} from '../top-down-chart';
+import {PinButton} from './PinButton';
 import {useChartPanelViewModel} from './useChartPanelViewModel';
 
 const CHARTS = {top: TopDownChart, side: SideChart, '3d': RangeView};
@@ -36,6 +37,7 @@ export function ChartPanel({size}: ChartPanelProps) {
             isGhostOn ? 'simulator.legend.empty' : 'simulator.legend.off',
           )}
         />
+        {ghost && <PinButton />}
       </Panel>
     </MaxFontScaleContext>
   );

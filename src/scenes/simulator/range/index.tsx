@@ -2,14 +2,23 @@ import {lazy, Suspense} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {View} from 'react-native';
 import type {ShotChartProps} from '@/components/Chart';
-import {loadRange} from './loadRange';
 import {DuskBackdrop, RangeLoading, RangeUnavailable} from './RangeStatus';
 
-const LiveRange = lazy(async () => ({default: (await loadRange()).LiveRange}));
+/** Evaluates three on first use instead of at launch. */
+function loadRange(): typeof import('./rangeModule') {
+  return require('./rangeModule');
+}
 
-export const RangePicture = lazy(async () => ({
-  default: (await loadRange()).RangePicture,
-}));
+const LiveRange = lazy(async () => {
+  // Lets the loading state paint before the evaluation blocks the thread.
+  await new Promise<void>(resolve => setTimeout(resolve, 0));
+  return {default: loadRange().LiveRange};
+});
+
+export function StaticRangeView(props: ShotChartProps) {
+  const {RangePicture} = loadRange();
+  return <RangePicture {...props} />;
+}
 
 export function RangeView(props: ShotChartProps) {
   return (

@@ -12,14 +12,14 @@ import type {InputName, ShotInputs} from '@/types/shot';
 import {formatAngle, formatInput} from '@/utils/format';
 import {formatFullDate} from '@/utils/formatDate';
 import {GhostLegend} from '../ghost-legend';
-import {RangePicture} from '../range';
+import {StaticRangeView} from '../range';
 import {ResultCard} from '../result-card/ResultCard';
 import {SideChart} from '../side-chart';
 import {TopDownChart} from '../top-down-chart';
 import {useChartData} from '../useChartData';
 import {styles} from './styles';
 
-const CHARTS = {top: TopDownChart, side: SideChart, '3d': RangePicture};
+const CHARTS = {top: TopDownChart, side: SideChart, '3d': StaticRangeView};
 
 const PANEL_WIDTH = SHARE_CARD_SIZE.width - 2 * spacing.md;
 const CHART_SIZE = {width: PANEL_WIDTH - 2 * sizes.border, height: 290};

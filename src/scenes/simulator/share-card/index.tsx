@@ -1,4 +1,4 @@
-import {type RefObject, Suspense, useRef} from 'react';
+import {type RefObject, useRef} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {View} from 'react-native';
 import {MaxFontScaleContext} from '@/components/Text';
@@ -25,19 +25,17 @@ export function ShareCard({onReady, onError}: ShareCardProps) {
 
   return (
     <ErrorBoundary fallback={null} onError={onError}>
-      <Suspense>
-        <View
-          ref={cardRef}
-          testID="share-card"
-          aria-hidden
-          collapsable={false}
-          onLayout={handleLayout}
-          style={styles.card}>
-          <MaxFontScaleContext value={1}>
-            <ShareCardContent />
-          </MaxFontScaleContext>
-        </View>
-      </Suspense>
+      <View
+        ref={cardRef}
+        testID="share-card"
+        aria-hidden
+        collapsable={false}
+        onLayout={handleLayout}
+        style={styles.card}>
+        <MaxFontScaleContext value={1}>
+          <ShareCardContent />
+        </MaxFontScaleContext>
+      </View>
     </ErrorBoundary>
   );
 }
