@@ -105,3 +105,18 @@ test('renders only while something changes', async ({page}) => {
 
   await expect.poll(() => countRenderedFrames(page)).toBe(0);
 });
+
+test('shows the unavailable state when a draw call throws', async ({page}) => {
+  await page.evaluate(() => {
+    // React reports each error that a boundary catches.
+    console.error = () => {};
+    window.addEventListener('error', event => event.preventDefault());
+    WebGL2RenderingContext.prototype.drawElements = () => {
+      throw new Error('Injected GL fault');
+    };
+  });
+
+  await pressControls(page, 'Increase face angle');
+
+  await expect(page.getByText('3D is unavailable')).toBeVisible();
+});

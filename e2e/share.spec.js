@@ -1,6 +1,7 @@
+const {colors} = require('../src/theme/colors');
 const {openApp, pressControls} = require('./support/actions');
 const {test, expect} = require('./support/fixtures');
-const {countColors, getImageSize} = require('./support/images');
+const {countPixels, getImageSize} = require('./support/images');
 
 for (const view of ['Top-down', 'Side', '3D']) {
   test(`check 12: shares a 2× PNG of the ${view} view with the network off`, async ({
@@ -15,6 +16,7 @@ for (const view of ['Top-down', 'Side', '3D']) {
     const dataUri = await page.getByAltText('Shared image').getAttribute('src');
     const pngBuffer = Buffer.from(dataUri.split(',')[1], 'base64');
     expect(getImageSize(pngBuffer)).toEqual({width: 720, height: 1296});
-    expect(countColors(pngBuffer)).toBeGreaterThan(1000);
+    // Only the flight has the tracer color.
+    expect(countPixels(pngBuffer, colors.tracer)).toBeGreaterThan(1000);
   });
 }

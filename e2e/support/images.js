@@ -1,9 +1,20 @@
 const {PNG} = require('pngjs');
 
-function countColors(pngBuffer) {
+/** Each pixel as 0xRRGGBB. */
+function readPixels(pngBuffer) {
   const {data} = PNG.sync.read(pngBuffer);
-  return new Set(new Uint32Array(data.buffer, data.byteOffset, data.length / 4))
-    .size;
+  return Array.from({length: data.length / 4}, (_, index) =>
+    data.readUIntBE(index * 4, 3),
+  );
+}
+
+function countColors(pngBuffer) {
+  return new Set(readPixels(pngBuffer)).size;
+}
+
+function countPixels(pngBuffer, hexColor) {
+  const expectedPixel = parseInt(hexColor.slice(1), 16);
+  return readPixels(pngBuffer).filter(pixel => pixel === expectedPixel).length;
 }
 
 function getImageSize(pngBuffer) {
@@ -11,4 +22,4 @@ function getImageSize(pngBuffer) {
   return {width, height};
 }
 
-module.exports = {countColors, getImageSize};
+module.exports = {countColors, countPixels, getImageSize};

@@ -7,7 +7,7 @@ import {styles} from './styles';
 
 export function Header({children}: PropsWithChildren) {
   return (
-    <View style={styles.header}>
+    <View role="toolbar" style={styles.header}>
       <Logo />
       <MaxFontScaleContext value={maxFontScales.pinned}>
         {children}

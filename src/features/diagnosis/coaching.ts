@@ -14,7 +14,9 @@ export function getCoaching(
 ): Coaching {
   const faceChangeDeg = correctedInputs.faceDeg - missInputs.faceDeg;
   const pathChangeDeg = correctedInputs.pathDeg - missInputs.pathDeg;
-  const faceTopic = faceChangeDeg > 0 ? 'openFace' : 'closeFace';
+  // The grip sets the face relative to the path: squaring a Pull-Slice opens the face to the target but needs a stronger grip.
+  const gripChangeDeg = faceChangeDeg === 0 ? 0 : faceChangeDeg - pathChangeDeg;
+  const faceTopic = gripChangeDeg > 0 ? 'openFace' : 'closeFace';
   const pathTopic = pathChangeDeg > 0 ? 'swingInToOut' : 'swingOutToIn';
 
   const lateralSign = getLateralSign(missInputs.handedness);
@@ -25,7 +27,7 @@ export function getCoaching(
 
   return {
     check: translate(
-      `coaching.${faceChangeDeg === 0 ? pathTopic : faceTopic}.check`,
+      `coaching.${gripChangeDeg === 0 ? pathTopic : faceTopic}.check`,
       sides,
     ),
     drill: translate(

@@ -1,12 +1,15 @@
 import {INPUT_RANGES} from '@/constants/inputs';
 import type {AngleName, Shot, ShotInputs} from '@/types/shot';
-import {findMinimum} from '@/utils/math';
+import {findMinimum, snapToRange} from '@/utils/math';
 import {
   classifyCurve,
+  classifyStart,
   getFinishDirection,
   getShot,
+  MAX_MILD_CURVE_DEG,
   simulateCoarseFlight,
 } from '../shot';
+import type {ObservedShot} from './observedShot';
 
 export interface Correction extends Shot {
   kind: 'path' | 'face' | 'both';
@@ -15,7 +18,13 @@ export interface Correction extends Shot {
 export const MAX_ON_TARGET_DEG = 2;
 
 /** The label alone does not decide: a "Straight" drive can finish 3° off line, and a "Slice" on it. */
-export function needsCorrection({inputs, result}: Shot): boolean {
+export function needsCorrection({
+  inputs,
+  result,
+}: {
+  inputs: ShotInputs;
+  result: ObservedShot;
+}): boolean {
   const curveCategory = classifyCurve(inputs);
   return (
     Math.abs(getFinishDirection(result)) > MAX_ON_TARGET_DEG ||
@@ -24,35 +33,65 @@ export function needsCorrection({inputs, result}: Shot): boolean {
   );
 }
 
-/** Returns inputs with the grid value of the named angle that lands nearest to the target line. */
-function minimizeOffline(inputs: ShotInputs, name: AngleName): ShotInputs {
-  const {min, max, step} = INPUT_RANGES[name];
-  const candidates = Array.from(
-    {length: (max - min) / step + 1},
-    (_, index) => ({...inputs, [name]: min + index * step}),
-  );
+/**
+ * Returns inputs with the value of the named angle that lands nearest to the target line.
+ * The search ends one step into a Slice or Hook, since suggestCorrections omits those.
+ */
+function minimizeOffline(
+  inputs: ShotInputs,
+  name: AngleName,
+  fixedAngleDeg: number,
+): ShotInputs {
+  const range = INPUT_RANGES[name];
+  const stepCount = MAX_MILD_CURVE_DEG / range.step + 1;
+  const candidates = Array.from({length: 2 * stepCount + 1}, (_, index) => ({
+    ...inputs,
+    [name]: snapToRange(
+      fixedAngleDeg + (index - stepCount) * range.step,
+      range,
+    ),
+  }));
   return findMinimum(candidates, candidate =>
     Math.abs(simulateCoarseFlight(candidate).lateralM),
   );
 }
 
-/** The distinct corrections that need no correction themselves; none if missInputs needs none. */
+function haveEqualAngles(first: ShotInputs, second: ShotInputs): boolean {
+  return first.faceDeg === second.faceDeg && first.pathDeg === second.pathDeg;
+}
+
+/** Omits a correction that needs one itself, or that repeats missInputs or an earlier correction. */
 export function suggestCorrections(missInputs: ShotInputs): Correction[] {
-  if (!needsCorrection(getShot(missInputs))) {
-    return [];
-  }
   const candidates: Correction[] = [
-    {kind: 'path', ...getShot(minimizeOffline(missInputs, 'pathDeg'))},
-    {kind: 'face', ...getShot(minimizeOffline(missInputs, 'faceDeg'))},
+    {
+      kind: 'path',
+      ...getShot(minimizeOffline(missInputs, 'pathDeg', missInputs.faceDeg)),
+    },
+    {
+      kind: 'face',
+      ...getShot(minimizeOffline(missInputs, 'faceDeg', missInputs.pathDeg)),
+    },
     {kind: 'both', ...getShot({...missInputs, faceDeg: 0, pathDeg: 0})},
   ];
-  const findFirstEqual = ({inputs: {faceDeg, pathDeg}}: Correction) =>
-    candidates.find(
-      ({inputs}) => inputs.faceDeg === faceDeg && inputs.pathDeg === pathDeg,
-    );
 
-  return candidates.filter(
-    candidate =>
-      candidate === findFirstEqual(candidate) && !needsCorrection(candidate),
+  return candidates.filter((candidate, index) => {
+    const earlierInputs = [
+      missInputs,
+      ...candidates.slice(0, index).map(({inputs}) => inputs),
+    ];
+    return (
+      !needsCorrection(candidate) &&
+      !earlierInputs.some(inputs => haveEqualAngles(inputs, candidate.inputs))
+    );
+  });
+}
+
+/** The first correction that flies straight; the others compensate one fault with another. */
+export function findRecommendedCorrection(
+  corrections: Correction[],
+): Correction | undefined {
+  return corrections.find(
+    ({inputs}) =>
+      classifyStart(inputs) === 'straight' && classifyCurve(inputs) === 'none',
   );
 }

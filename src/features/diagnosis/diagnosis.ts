@@ -1,8 +1,14 @@
 import {CLUB_PRESETS} from '@/constants/clubs';
+import {INPUT_RANGES} from '@/constants/inputs';
 import type {Shot, ShotInputs} from '@/types/shot';
+import {snapToRange} from '@/utils/math';
 import {getFinishDirection, getShot} from '../shot';
-import {type Correction, suggestCorrections} from './corrections';
-import {estimateSwing} from './estimateSwing';
+import {
+  type Correction,
+  needsCorrection,
+  suggestCorrections,
+} from './corrections';
+import {estimateSwing, matchCarry} from './estimateSwing';
 import type {ObservedShot} from './observedShot';
 
 export interface Diagnosis {
@@ -17,6 +23,8 @@ export interface Diagnosis {
 
 /** Beyond this, a wood's curve saturates and the estimate is ill-conditioned. */
 export const MAX_RESOLVABLE_FACE_TO_PATH_DEG = 10;
+/** A shorter shot curves by less than the described finish resolves. */
+const MIN_RESOLVABLE_CARRY_M = 45;
 
 // Each tolerance exceeds the error that the input grid causes.
 const DIRECTION_TOLERANCE_DEG = 1.2;
@@ -30,10 +38,32 @@ function isMatch(first: ObservedShot, second: ObservedShot): boolean {
   );
 }
 
+function isIllConditioned({inputs, result}: Shot): boolean {
+  const isCurveInsensitive =
+    CLUB_PRESETS[inputs.clubId].category === 'wood' ||
+    result.carryM < MIN_RESOLVABLE_CARRY_M;
+  return (
+    isCurveInsensitive &&
+    Math.abs(inputs.faceDeg - inputs.pathDeg) > MAX_RESOLVABLE_FACE_TO_PATH_DEG
+  );
+}
+
+/** Returns the miss's inputs at the ball speed with which a square swing carries no farther than the miss. */
+function removeCarryGain({inputs, result}: Shot): ShotInputs {
+  const {ballSpeedMph} = matchCarry(
+    {...inputs, faceDeg: 0, pathDeg: 0},
+    result.carryM,
+  );
+  return {
+    ...inputs,
+    ballSpeedMph: snapToRange(ballSpeedMph, INPUT_RANGES.ballSpeedMph),
+  };
+}
+
 export function diagnoseSimulatedShot(miss: Shot): Diagnosis {
   return {
     miss,
-    corrections: suggestCorrections(miss.inputs),
+    corrections: needsCorrection(miss) ? suggestCorrections(miss.inputs) : [],
     precision: 'exact',
     matchesDescription: true,
   };
@@ -44,14 +74,16 @@ export function diagnoseObservedShot(
   baseInputs: ShotInputs,
 ): Diagnosis {
   const miss = getShot(estimateSwing(observedShot, baseInputs));
-  const {faceDeg, pathDeg, clubId} = miss.inputs;
-  const isIllConditioned =
-    CLUB_PRESETS[clubId].category === 'wood' &&
-    Math.abs(faceDeg - pathDeg) > MAX_RESOLVABLE_FACE_TO_PATH_DEG;
+  const precision = isIllConditioned(miss) ? 'lowerBound' : 'estimate';
+  const inputsToCorrect =
+    precision === 'lowerBound' ? removeCarryGain(miss) : miss.inputs;
+  // The described finish decides; the input grid can move the estimate's finish across the limit.
+  const isMiss = needsCorrection({inputs: miss.inputs, result: observedShot});
 
   return {
-    ...diagnoseSimulatedShot(miss),
-    precision: isIllConditioned ? 'lowerBound' : 'estimate',
+    miss,
+    corrections: isMiss ? suggestCorrections(inputsToCorrect) : [],
+    precision,
     matchesDescription: isMatch(miss.result, observedShot),
   };
 }

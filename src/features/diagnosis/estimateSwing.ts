@@ -31,7 +31,7 @@ function bisectInterval(
 }
 
 /** Returns inputs with the ballSpeedMph that carries carryM. */
-function matchCarry(inputs: ShotInputs, carryM: number): ShotInputs {
+export function matchCarry(inputs: ShotInputs, carryM: number): ShotInputs {
   const {min, max} = INPUT_RANGES.ballSpeedMph;
   const isTooSlow = (ballSpeedMph: number) =>
     simulateCoarseFlight({...inputs, ballSpeedMph}).carryM < carryM;

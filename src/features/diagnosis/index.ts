@@ -1,6 +1,7 @@
 export {getCoaching} from './coaching';
 export {
   type Correction,
+  findRecommendedCorrection,
   MAX_ON_TARGET_DEG,
   needsCorrection,
   suggestCorrections,
@@ -13,6 +14,7 @@ export {
 export {estimateSwing} from './estimateSwing';
 export {explainCause} from './explanation';
 export {
+  clampFinish,
   getObservedRanges,
   getObservedTrack,
   type ObservedShot,

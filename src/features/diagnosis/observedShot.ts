@@ -3,7 +3,7 @@ import type {NumericRange} from '@/types/numericRange';
 import type {Units} from '@/types/settings';
 import type {GroundTrack, ShotResult} from '@/types/shot';
 import {roundDistance} from '@/utils/format';
-import {snapToRange} from '@/utils/math';
+import {clamp, snapToRange} from '@/utils/math';
 import {getStartLinePoint} from '../shot';
 
 /** What a golfer can see of a shot, in the range's frame. */
@@ -12,7 +12,7 @@ export type ObservedShot = Pick<
   'startDirDeg' | 'lateralM' | 'carryM'
 >;
 
-const START_RANGE: NumericRange = {min: -15, max: 15, step: 0.5};
+const START_RANGE: NumericRange = {min: -10, max: 10, step: 0.5};
 const CARRY_RANGE: NumericRange = {min: 10, max: 350, step: 1};
 const MAX_FINISH_TO_CARRY_RATIO = 0.6;
 const TRACK_SEGMENT_COUNT = 32;
@@ -27,6 +27,20 @@ export function getObservedRanges(
     start: START_RANGE,
     finish: {min: -maxFinish, max: maxFinish, step: 1},
     carry: CARRY_RANGE,
+  };
+}
+
+/** Limits lateralM to what carryM allows. */
+export function clampFinish({
+  startDirDeg,
+  lateralM,
+  carryM,
+}: ObservedShot): ObservedShot {
+  const maxFinishM = carryM * MAX_FINISH_TO_CARRY_RATIO;
+  return {
+    startDirDeg,
+    lateralM: clamp(lateralM, -maxFinishM, maxFinishM),
+    carryM,
   };
 }
 

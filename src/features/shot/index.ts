@@ -20,7 +20,12 @@ export {
   getStartLinePoint,
 } from './ground';
 export {getLateralSign} from './handedness';
-export {classifyCurve, getShotLabel} from './label';
+export {
+  classifyCurve,
+  classifyStart,
+  getShotLabel,
+  MAX_MILD_CURVE_DEG,
+} from './label';
 export {
   getShot,
   isFiniteResult,

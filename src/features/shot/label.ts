@@ -9,9 +9,9 @@ type CurveCategory = 'hook' | 'draw' | 'none' | 'fade' | 'slice';
 
 const MIN_OFFLINE_START_DEG = 1.5;
 const MAX_NO_CURVE_DEG = 1;
-const MAX_MILD_CURVE_DEG = 6;
+export const MAX_MILD_CURVE_DEG = 6;
 
-function classifyStart(inputs: ShotInputs): StartCategory {
+export function classifyStart(inputs: ShotInputs): StartCategory {
   const {faceWeight} = CLUB_PRESETS[inputs.clubId];
   const startDirDeg = roundAngle(computeStartDirection(inputs, faceWeight));
   if (Math.abs(startDirDeg) < MIN_OFFLINE_START_DEG) {

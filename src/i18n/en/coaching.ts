@@ -13,13 +13,13 @@ export const coaching = {
   },
   swingInToOut: {
     check:
-      'open shoulders or a forward ball encourage an out-to-in swing. Aim your shoulders further {{trailSide}}.',
+      'aim your shoulders further {{trailSide}}, or move the ball back a little. Both encourage a more in-to-out swing.',
     drill:
       'lay a headcover just outside and behind the ball, and swing without touching it.',
   },
   swingOutToIn: {
     check:
-      'closed shoulders or a ball far back encourage an in-to-out swing. Aim your shoulders further {{leadSide}}.',
+      'aim your shoulders further {{leadSide}}, or move the ball forward a little. Both encourage a more out-to-in swing.',
     drill:
       'lay a headcover just outside the ball and a little nearer the target, and swing without touching it.',
   },

@@ -43,9 +43,9 @@ export const diagnosis = {
     closestMatch:
       'No centred strike with this club flies quite like that. This is the closest: it carries {{carry}} and finishes {{finish}}.',
     exactAssumption:
-      'Assumes a centred strike. A drive off the heel can slice with a square face, and one off the toe can hook.',
+      'Assumes a centred strike. Heel or toe contact can curve the ball too, most of all with a wood.',
     estimateAssumption:
-      'An estimate that assumes a centred strike. A drive off the heel can slice with a square face, and one off the toe can hook.',
+      'An estimate that assumes a centred strike. Heel or toe contact can curve the ball too, most of all with a wood.',
   },
   corrections: {
     title: {

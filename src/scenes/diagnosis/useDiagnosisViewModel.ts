@@ -4,17 +4,19 @@ import {useAppSelector} from '@/data/redux/hooks';
 import {selectCurrentShot} from '@/data/redux/session';
 import {selectSettings} from '@/data/redux/settings';
 import {
+  clampFinish,
   createShotShapes,
   diagnoseObservedShot,
   diagnoseSimulatedShot,
   needsCorrection,
   type ObservedShot,
   type ShotShape,
-  snapObservedShot,
 } from '@/features/diagnosis';
 import {createClubInputs, getShot} from '@/features/shot';
 
-/** Returns the props of each step that has been reached; the scene shows the last of them. */
+type Step = 'shape' | 'match' | 'describedCause' | 'simulatorCause';
+
+/** Returns the props of each step; matchStep and causeStep are null unless that step is the current one. */
 export function useDiagnosisViewModel() {
   const navigation = useNavigation();
   const {units, driverClubSpeedMph} = useAppSelector(selectSettings);
@@ -22,57 +24,67 @@ export function useDiagnosisViewModel() {
   const [simulatorShot] = useState(useAppSelector(selectCurrentShot));
   const {handedness} = simulatorShot.inputs;
 
+  const [step, setStep] = useState<Step>('shape');
   const [clubId, setClubId] = useState(simulatorShot.inputs.clubId);
-  const [selectedLabel, setSelectedLabel] = useState<string | null>(null);
-  const [observedShot, setObservedShot] = useState<ObservedShot | null>(null);
-  const [isCauseShown, setIsCauseShown] = useState(false);
+  const [selectedShape, setSelectedShape] = useState<ShotShape | null>(null);
+  const [edits, setEdits] = useState<Partial<ObservedShot>>({});
 
-  const baseInputs = useMemo(
-    () => createClubInputs(clubId, handedness, driverClubSpeedMph),
+  const shapes = useMemo(
+    () =>
+      createShotShapes(
+        createClubInputs(clubId, handedness, driverClubSpeedMph),
+      ),
     [clubId, handedness, driverClubSpeedMph],
   );
-  const shapes = useMemo(() => createShotShapes(baseInputs), [baseInputs]);
+  const observedShot = useMemo(
+    () =>
+      selectedShape &&
+      clampFinish({...getShot(selectedShape.inputs).result, ...edits}),
+    [selectedShape, edits],
+  );
   const diagnosis = useMemo(() => {
-    if (!isCauseShown) {
-      return null;
+    if (step === 'describedCause' && observedShot && selectedShape) {
+      return diagnoseObservedShot(observedShot, selectedShape.inputs);
     }
-    return observedShot
-      ? diagnoseObservedShot(observedShot, baseInputs)
-      : diagnoseSimulatedShot(simulatorShot);
-  }, [isCauseShown, observedShot, baseInputs, simulatorShot]);
+    return step === 'simulatorCause'
+      ? diagnoseSimulatedShot(simulatorShot)
+      : null;
+  }, [step, observedShot, selectedShape, simulatorShot]);
 
-  const changeObservedShot = (changes: Partial<ObservedShot>) =>
-    setObservedShot(
-      current => current && snapObservedShot({...current, ...changes}, units),
-    );
-  const showCause = () => setIsCauseShown(true);
   const closeSheet = () => navigation.goBack();
 
   return {
     shapeStep: {
       clubId,
       shapes,
-      selectedLabel,
+      selectedShape,
       simulatorMiss: needsCorrection(simulatorShot) ? simulatorShot : null,
       units,
       onChangeClub: setClubId,
       onSelectShape: (shape: ShotShape) => {
-        setSelectedLabel(shape.label);
-        setObservedShot(getShot(shape.inputs).result);
+        if (shape !== selectedShape) {
+          setSelectedShape(shape);
+          setEdits({});
+        }
+        setStep('match');
       },
-      onSelectSimulatorMiss: showCause,
+      onSelectSimulatorMiss: () => setStep('simulatorCause'),
     },
-    matchStep: observedShot && {
-      observedShot,
-      units,
-      onChange: changeObservedShot,
-      onBack: () => setObservedShot(null),
-      onNext: showCause,
-    },
+    matchStep:
+      step === 'match' && observedShot
+        ? {
+            observedShot,
+            units,
+            onChange: (changes: Partial<ObservedShot>) =>
+              setEdits(current => ({...current, ...changes})),
+            onBack: () => setStep('shape'),
+            onNext: () => setStep('describedCause'),
+          }
+        : null,
     causeStep: diagnosis && {
       diagnosis,
       units,
-      onBack: () => setIsCauseShown(false),
+      onBack: () => setStep(step === 'describedCause' ? 'match' : 'shape'),
       onDone: closeSheet,
     },
     onClose: closeSheet,

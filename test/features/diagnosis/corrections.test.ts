@@ -1,4 +1,5 @@
 import {
+  findRecommendedCorrection,
   getCoaching,
   needsCorrection,
   suggestCorrections,
@@ -54,7 +55,7 @@ it.each([
     {faceDeg: -2, pathDeg: -20},
     ['path', 'both'],
   ],
-  ['every correction for a shot that needs none', {}, []],
+  ['every repeat of a square swing', {}, []],
 ])('omits %s', (_name, overrides, expectedKinds) => {
   expect(
     suggestCorrections(createInputs(overrides)).map(
@@ -82,7 +83,8 @@ it.each([
     /behind the ball/,
   ],
   [{pathDeg: 6}, /shoulders further left/, /nearer the target/],
-  [{faceDeg: 4, pathDeg: -6}, /stronger grip/, /behind the ball/],
+  [{faceDeg: -2, pathDeg: -9}, /stronger grip/, /behind the ball/],
+  [{faceDeg: -3, pathDeg: -3}, /shoulders further right/, /behind the ball/],
 ])(
   'coaches the change from %j to square',
   (overrides, expectedCheck, expectedDrill) => {
@@ -96,3 +98,13 @@ it.each([
     });
   },
 );
+
+it.each([
+  [PULL_SLICE, 'path'],
+  [{faceDeg: -3, pathDeg: -3}, 'both'],
+  [{faceDeg: 5, pathDeg: -2, clubId: '7i'}, 'face'],
+])('recommends the straight correction for %j', (overrides, expectedKind) => {
+  expect(
+    findRecommendedCorrection(suggestCorrections(createInputs(overrides))).kind,
+  ).toBe(expectedKind);
+});

@@ -7,7 +7,7 @@ import {getFinishDirection} from '@/features/shot';
 import {joinTextParts} from '@/utils/textParts';
 import {createInputs, createShot} from '../../support/shots';
 
-function diagnoseFlightOf(overrides) {
+function diagnoseSimulatedFlight(overrides) {
   return diagnoseObservedShot(
     createShot(overrides).result,
     createInputs({...overrides, faceDeg: 0, pathDeg: 0}),
@@ -36,7 +36,7 @@ it.each([
     'You swing about 13° out-to-in with the face 13° open to that path.',
   ],
 ])('explains the flight of %j', (overrides, expectedText) => {
-  expect(joinTextParts(explainCause(diagnoseFlightOf(overrides)))).toBe(
+  expect(joinTextParts(explainCause(diagnoseSimulatedFlight(overrides)))).toBe(
     expectedText,
   );
 });
@@ -67,3 +67,26 @@ it('returns the saturated curve for a drive that curves more than any swing', ()
 
   expect(getFinishDirection(miss.result)).toBeGreaterThan(13);
 });
+
+it('gives no correction a carry gain when the estimate is ill-conditioned', () => {
+  const {corrections} = diagnoseObservedShot(
+    {startDirDeg: -3, lateralM: 38, carryM: 183},
+    createInputs(),
+  );
+
+  const maxCarryM = Math.max(...corrections.map(({result}) => result.carryM));
+
+  expect(Math.abs(maxCarryM - 183)).toBeLessThan(3);
+});
+
+it.each([
+  [{startDirDeg: 3, lateralM: 10, carryM: 246}, true],
+  [{startDirDeg: 2, lateralM: 6.4, carryM: 246}, false],
+])(
+  'decides from the described finish whether %j needs a fix',
+  (observedShot, expected) => {
+    expect(
+      diagnoseObservedShot(observedShot, createInputs()).corrections.length > 0,
+    ).toBe(expected);
+  },
+);

@@ -3,7 +3,7 @@ import type {CameraOrbit} from '@/types/geometry';
 import {clamp} from '@/utils/math';
 import type {RootState} from '../types';
 
-export const DEFAULT_ORBIT: CameraOrbit = {yawDeg: 11, pitchDeg: 6, zoom: 1};
+export const DEFAULT_ORBIT: CameraOrbit = {yawDeg: 7, pitchDeg: 6, zoom: 1};
 
 const MIN_PITCH_DEG = 0;
 const MAX_PITCH_DEG = 80;

@@ -25,9 +25,9 @@ const COACHING_FIELDS = ['check', 'drill'] as const;
 /** "Path −8.0° → −2.0°" */
 function describeChange(
   {kind, inputs}: Correction,
-  {miss}: Diagnosis,
+  {miss, precision}: Diagnosis,
 ): TextPart[] {
-  if (kind === 'both') {
+  if (kind === 'both' || precision === 'lowerBound') {
     return describeAngles(inputs);
   }
   const name = kind === 'face' ? 'faceDeg' : 'pathDeg';

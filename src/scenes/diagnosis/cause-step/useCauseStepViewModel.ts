@@ -1,14 +1,16 @@
 import {useState} from 'react';
 import {useAppDispatch} from '@/data/redux/hooks';
 import {loadCorrection, loadShot} from '@/data/redux/session';
-import type {Diagnosis} from '@/features/diagnosis';
+import {type Diagnosis, findRecommendedCorrection} from '@/features/diagnosis';
 
 export function useCauseStepViewModel(
   {miss, corrections}: Diagnosis,
   onDone: () => void,
 ) {
   const dispatch = useAppDispatch();
-  const [selectedCorrection, setSelectedCorrection] = useState(corrections[0]);
+  const [selectedCorrection, setSelectedCorrection] = useState(
+    findRecommendedCorrection(corrections),
+  );
 
   return {
     selectedCorrection,

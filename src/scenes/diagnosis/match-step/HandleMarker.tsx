@@ -1,34 +1,51 @@
 import {View} from 'react-native';
 import {ChartChip} from '@/components/Chart';
 import type {Handle} from '@/components/DragSurface';
-import {TOP_DOWN_MARGIN} from '@/components/TopDownPlot';
-import {type ColorName, colors, sizes, spacing} from '@/theme';
-import {clamp} from '@/utils/math';
+import {type ColorName, colors, sizes} from '@/theme';
+import type {ScreenPoint} from '@/types/geometry';
 import {CHIP_BOX_WIDTH, HALO_RADIUS, styles} from './styles';
 
 const CHIP_DISTANCE = HALO_RADIUS + 2;
 
-/** The chip box's offset from the handle, and the chip's alignment within the box. */
-const CHIP_LAYOUTS = {
-  left: {
-    x: -CHIP_DISTANCE - CHIP_BOX_WIDTH,
-    y: -sizes.chartChip / 2,
-    alignItems: 'flex-end',
-  },
-  right: {x: CHIP_DISTANCE, y: -sizes.chartChip / 2, alignItems: 'flex-start'},
-  top: {
-    x: -CHIP_BOX_WIDTH / 2,
-    y: -CHIP_DISTANCE - sizes.chartChip,
-    alignItems: 'center',
-  },
-} as const;
+type ChipSide = 'left' | 'right' | 'top';
+
+/** The chip's box on preferredSide of the handle, or toward the chart's center if that would be clipped. */
+function getChipBox(
+  {x, y}: ScreenPoint,
+  preferredSide: ChipSide,
+  chartWidth: number,
+) {
+  const centeredTop = y - sizes.chartChip / 2;
+  const boxes = {
+    left: {
+      left: x - CHIP_DISTANCE - CHIP_BOX_WIDTH,
+      top: centeredTop,
+      alignItems: 'flex-end',
+    },
+    right: {
+      left: x + CHIP_DISTANCE,
+      top: centeredTop,
+      alignItems: 'flex-start',
+    },
+    top: {
+      left: x - CHIP_BOX_WIDTH / 2,
+      top: y - CHIP_DISTANCE - sizes.chartChip,
+      alignItems: 'center',
+    },
+  } as const;
+
+  const box = boxes[preferredSide];
+  const isClipped =
+    box.top < 0 || box.left < 0 || box.left + CHIP_BOX_WIDTH > chartWidth;
+  return isClipped ? boxes[x > chartWidth / 2 ? 'left' : 'right'] : box;
+}
 
 interface HandleMarkerProps {
   handle: Handle<string>;
   color: ColorName;
   isActive: boolean;
   text: string;
-  chipSide: keyof typeof CHIP_LAYOUTS;
+  chipSide: ChipSide;
   chartWidth: number;
 }
 
@@ -45,22 +62,10 @@ export function HandleMarker({
     left: handle.x,
     top: handle.y,
   };
-  const maxChipLeft = chartWidth - CHIP_BOX_WIDTH;
-  const preferredLeft = handle.x + CHIP_LAYOUTS[chipSide].x;
-  const fitsBeside =
-    chipSide !== 'top' && preferredLeft >= 0 && preferredLeft <= maxChipLeft;
-  const {x, y, alignItems} = CHIP_LAYOUTS[fitsBeside ? chipSide : 'top'];
-  const left = fitsBeside
-    ? preferredLeft
-    : clamp(handle.x + x, TOP_DOWN_MARGIN.side, maxChipLeft);
 
   return (
     <>
-      <View
-        style={[
-          styles.chipBox,
-          {alignItems, left, top: Math.max(spacing.xs, handle.y + y)},
-        ]}>
+      <View style={[styles.chipBox, getChipBox(handle, chipSide, chartWidth)]}>
         <ChartChip text={text} />
       </View>
       <View style={[styles.halo, isActive && styles.activeHalo, circleStyle]} />

@@ -14,7 +14,7 @@ import {MatchSteppers} from './MatchSteppers';
 import {styles} from './styles';
 import type {ObservedShotEditorProps} from './types';
 
-const MIN_CHART_HEIGHT = 240;
+const MIN_CHART_HEIGHT = 176;
 /** Height of the heading, the steppers and the footer. */
 const RESERVED_HEIGHT = 302;
 

@@ -4,6 +4,6 @@ import type {Units} from '@/types/settings';
 export interface ObservedShotEditorProps {
   observedShot: ObservedShot;
   units: Units;
-  /** Receives values that are not yet snapped or clamped. */
+
   onChange: (changes: Partial<ObservedShot>) => void;
 }

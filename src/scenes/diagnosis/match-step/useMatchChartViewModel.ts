@@ -14,6 +14,7 @@ import {
 import {getGroundDistance, getStartLinePoint} from '@/features/shot';
 import type {Size} from '@/types/geometry';
 import {clamp, toDegrees} from '@/utils/math';
+import {HALO_RADIUS} from './styles';
 import type {ObservedShotEditorProps} from './types';
 
 type HandleName = 'start' | 'landing';
@@ -72,8 +73,11 @@ export function useMatchChartViewModel(
   };
 
   function getDraggedValues(handle: Handle<HandleName>): Partial<ObservedShot> {
-    const point = toGroundPoint(handle);
-    const x = clamp(point.x, 0, extents.downrangeM);
+    const point = toGroundPoint({
+      x: handle.x,
+      y: Math.max(HALO_RADIUS, handle.y),
+    });
+    const x = Math.max(0, point.x);
     const y = clamp(point.y, -extents.lateralM, extents.lateralM);
     return handle.name === 'start'
       ? {startDirDeg: toDegrees(Math.atan2(y, startHandlePoint.x))}

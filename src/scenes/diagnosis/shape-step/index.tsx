@@ -11,12 +11,12 @@ import {SimulatorMissButton} from './SimulatorMissButton';
 import {styles} from './styles';
 
 const THUMBNAIL_TO_SCREEN_WIDTH_RATIO = 0.24;
-const MAX_THUMBNAIL_SIZE = 112;
+const MAX_THUMBNAIL_SIZE = 96;
 
 interface ShapeStepProps {
   clubId: ClubId;
   shapes: ShotShape[];
-  selectedLabel: string | null;
+  selectedShape: ShotShape | null;
   /** The Simulator's shot, if it needs a correction. */
   simulatorMiss: Shot | null;
   units: Units;
@@ -28,7 +28,7 @@ interface ShapeStepProps {
 export function ShapeStep({
   clubId,
   shapes,
-  selectedLabel,
+  selectedShape,
   simulatorMiss,
   units,
   onChangeClub,
@@ -57,7 +57,7 @@ export function ShapeStep({
             key={shape.label}
             shape={shape}
             thumbnailSize={thumbnailSize}
-            isSelected={shape.label === selectedLabel}
+            isSelected={shape === selectedShape}
             onPress={() => onSelectShape(shape)}
           />
         ))}

@@ -23,7 +23,7 @@ export function ActionBar({isSharing, onShare}: ActionBarProps) {
   } = useActionBarViewModel();
 
   return (
-    <View style={styles.bar}>
+    <View role="toolbar" style={styles.bar}>
       <SaveButton style={styles.action} />
       <IconButton
         icon="export-variant"

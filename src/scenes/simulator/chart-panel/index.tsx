@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import {Panel} from '@/components/Panel';
 import {MaxFontScaleContext} from '@/components/Text';
 import {translate} from '@/i18n';
@@ -7,6 +8,7 @@ import {RangeView} from '../range';
 import {SideChart} from '../side-chart';
 import {TopDownChart} from '../top-down-chart';
 import {PinButton} from './PinButton';
+import {styles} from './styles';
 import {useChartPanelViewModel} from './useChartPanelViewModel';
 
 const CHARTS = {top: TopDownChart, side: SideChart, '3d': RangeView};
@@ -21,7 +23,7 @@ export function ChartPanel({size}: ChartPanelProps) {
 
   return (
     <MaxFontScaleContext value={1}>
-      <Panel>
+      <Panel testID="chart-panel">
         <Chart
           shot={shot}
           ghost={ghost}
@@ -29,14 +31,16 @@ export function ChartPanel({size}: ChartPanelProps) {
           notes={notes}
           size={size}
         />
-        <GhostLegend
-          shot={shot}
-          ghost={ghost}
-          units={units}
-          placeholder={translate(
-            isGhostOn ? 'simulator.legend.empty' : 'simulator.legend.off',
-          )}
-        />
+        <View style={styles.legend}>
+          <GhostLegend
+            shot={shot}
+            ghost={ghost}
+            units={units}
+            placeholder={translate(
+              isGhostOn ? 'simulator.legend.empty' : 'simulator.legend.off',
+            )}
+          />
+        </View>
         {ghost && <PinButton />}
       </Panel>
     </MaxFontScaleContext>

@@ -1,8 +1,9 @@
 import {StyleSheet} from 'react-native';
-import {sizes} from '@/theme';
+import {sizes, spacing} from '@/theme';
 import {LEGEND_HEIGHT} from '../layout';
 
 export const styles = StyleSheet.create({
+  legend: {marginRight: sizes.touchTarget - spacing.md},
   // The touch target extends above the legend, over the chart.
   pinButton: {
     bottom: 0,

@@ -11,14 +11,14 @@ import type {Shot} from '@/types/shot';
 import {styles} from './styles';
 
 const DASH_SAMPLE = (
-  <Svg width={20} height={2}>
+  <Svg width={16} height={2}>
     <Line
-      x2={20}
+      x2={16}
       y1={1}
       y2={1}
       stroke={colors.ghost}
       strokeWidth={2}
-      strokeDasharray="5 2.5"
+      strokeDasharray="4 2"
     />
   </Svg>
 );
@@ -54,15 +54,19 @@ export function GhostLegend({
     <View style={styles.legend}>
       {DASH_SAMPLE}
       <View accessible style={styles.texts}>
-        <Text variant="caption" color="ghost">
+        <Text variant="caption" style={styles.text} color="ghost">
           {ghost ? describeGhost(ghost, shot) : placeholder}
         </Text>
         {differenceParts.length > 0 && (
           <View style={styles.difference}>
-            <Text variant="caption">
+            <Text variant="caption" style={styles.text}>
               {translate('simulator.legend.differencePrefix')}
             </Text>
-            <RichText variant="caption" parts={differenceParts} />
+            <RichText
+              variant="caption"
+              style={styles.text}
+              parts={differenceParts}
+            />
           </View>
         )}
       </View>

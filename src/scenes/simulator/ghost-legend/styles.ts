@@ -1,16 +1,18 @@
 import {StyleSheet} from 'react-native';
-import {sizes, spacing} from '@/theme';
+import {spacing} from '@/theme';
 import {LEGEND_HEIGHT} from '../layout';
 
 export const styles = StyleSheet.create({
   legend: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: spacing.sm,
+    gap: 6,
     height: LEGEND_HEIGHT,
-    paddingLeft: spacing.lg,
-    paddingRight: sizes.touchTarget - spacing.sm,
+    paddingLeft: 14,
+    paddingRight: spacing.xs,
   },
+  // Two lines must fit in LEGEND_HEIGHT.
+  text: {lineHeight: 13},
   texts: {
     columnGap: spacing.sm,
     flex: 1,

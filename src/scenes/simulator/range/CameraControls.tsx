@@ -11,17 +11,18 @@ export const CameraControls = memo(function CameraControlsView() {
   const dispatch = useAppDispatch();
 
   const orbitGesture = Gesture.Pan()
-    .withTestId('camera-orbit')
     .runOnJS(true)
-    .maxPointers(1)
-    .onChange(({changeX, changeY}) =>
-      dispatch(
-        rotateCamera({
-          yawDeg: -changeX * ROTATION_DEG_PER_POINT,
-          pitchDeg: changeY * ROTATION_DEG_PER_POINT,
-        }),
-      ),
-    );
+    .onChange(({changeX, changeY, numberOfPointers}) => {
+      // With maxPointers(1), iOS would keep panning during a pinch.
+      if (numberOfPointers === 1) {
+        dispatch(
+          rotateCamera({
+            yawDeg: -changeX * ROTATION_DEG_PER_POINT,
+            pitchDeg: changeY * ROTATION_DEG_PER_POINT,
+          }),
+        );
+      }
+    });
   const zoomGesture = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({scaleChange}) => dispatch(zoomCamera(scaleChange)));

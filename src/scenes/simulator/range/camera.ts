@@ -1,14 +1,16 @@
 import {PerspectiveCamera, Vector3} from 'three';
 import type {CameraOrbit, ScreenPoint, Size} from '@/types/geometry';
 import type {FlightPoint} from '@/types/shot';
-import {toRadians} from '@/utils/math';
+import {toDegrees, toRadians} from '@/utils/math';
 
 export interface RangeCamera {
   perspectiveCamera: PerspectiveCamera;
   size: Size;
 }
 
-const FIELD_OF_VIEW_DEG = 30;
+/** The camera is positioned for this frustum whatever the view's size, so the screen and the share card have the same perspective. */
+const FRAMED_FOV_DEG = 30;
+const FRAMED_ASPECT = 1.9;
 /** Android guarantees only 16 depth bits, so the near plane is not closer. */
 export const NEAR_M = 2;
 const FAR_M = 6000;
@@ -48,18 +50,32 @@ function fitAxis(
   return {offset: negativeIntercept + negativeSlope * z, z};
 }
 
+/** When zooming in, turns toward center faster than the zoom moves it outward, so that it stays in view. */
+function applyZoom(
+  camera: PerspectiveCamera,
+  zoom: number,
+  center: Vector3,
+): void {
+  const centerDirection = center.clone().sub(camera.position).normalize();
+  const viewDirection = camera
+    .getWorldDirection(new Vector3())
+    .lerp(centerDirection, Math.max(0, 1 - 1 / zoom ** 2));
+  camera.lookAt(viewDirection.add(camera.position));
+  camera.zoom = zoom;
+}
+
 /** Looks in the direction of orbit from the closest position that frames every point at zoom 1. */
 export function createRangeCamera(
   framedPoints: FlightPoint[],
+  zoomCenter: FlightPoint,
   orbit: CameraOrbit,
   size: Size,
 ): RangeCamera {
-  const camera = new PerspectiveCamera(
-    FIELD_OF_VIEW_DEG,
-    size.width / size.height,
-    NEAR_M,
-    FAR_M,
-  );
+  const aspect = size.width / size.height;
+  const slope = Math.tan(toRadians(FRAMED_FOV_DEG / 2));
+  const fovDeg =
+    2 * toDegrees(Math.atan(slope * Math.max(1, FRAMED_ASPECT / aspect)));
+  const camera = new PerspectiveCamera(fovDeg, aspect, NEAR_M, FAR_M);
   camera.rotation.set(
     -toRadians(orbit.pitchDeg),
     toRadians(orbit.yawDeg),
@@ -71,8 +87,7 @@ export function createRangeCamera(
   const viewPoints = framedPoints.map(point =>
     toWorldPoint(point).applyQuaternion(inverseRotation),
   );
-  const slope = Math.tan(toRadians(FIELD_OF_VIEW_DEG / 2));
-  const sideSlope = slope * camera.aspect * FRAME_FILL.side;
+  const sideSlope = slope * FRAMED_ASPECT * FRAME_FILL.side;
   const bottomSlope = slope * FRAME_FILL.bottom;
   const horizontal = fitAxis(viewPoints, 'x', sideSlope, sideSlope);
   const vertical = fitAxis(
@@ -98,14 +113,14 @@ export function createRangeCamera(
     Math.max(0, distanceForWidthM, distanceForHeightM),
   );
 
-  camera.zoom = orbit.zoom;
+  applyZoom(camera, orbit.zoom, toWorldPoint(zoomCenter));
   camera.updateProjectionMatrix();
   camera.updateMatrixWorld();
   return {perspectiveCamera: camera, size};
 }
 
 /** Distance in meters along the viewing direction; negative behind the camera. */
-export function getDepth(
+export function getDepthM(
   {perspectiveCamera}: RangeCamera,
   worldPoint: Vector3,
 ): number {
@@ -119,7 +134,7 @@ export function getMetersPerPoint({
   size,
 }: RangeCamera): number {
   return (
-    (2 * Math.tan(toRadians(FIELD_OF_VIEW_DEG / 2))) /
+    (2 * Math.tan(toRadians(perspectiveCamera.fov / 2))) /
     (perspectiveCamera.zoom * size.height)
   );
 }

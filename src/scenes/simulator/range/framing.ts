@@ -23,5 +23,13 @@ export function computeFraming(
       FRAMED_ARC_FRACTIONS.map(fraction => getArcPoint(marker, fraction)),
     ),
   ];
-  return {camera: createRangeCamera(framedPoints, orbit, size), markers};
+  return {
+    camera: createRangeCamera(
+      framedPoints,
+      shot.result.landingPoint,
+      orbit,
+      size,
+    ),
+    markers,
+  };
 }

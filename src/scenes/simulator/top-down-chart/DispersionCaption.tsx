@@ -5,18 +5,23 @@ import {Text} from '@/components/Text';
 import {FACE_ERROR_DEG, SPEED_ERROR_PERCENT} from '@/features/shot';
 import {translate} from '@/i18n';
 import {colors} from '@/theme';
+import type {Size} from '@/types/geometry';
 import {styles} from './styles';
 
-/** In a shorter chart, the second line would cover a flight that starts far left. */
-const MIN_DETAILED_CHART_HEIGHT = 280;
+/** In a smaller chart, the second line would cover a flight that starts left. */
+const MIN_DETAILED_CHART_SIZE: Size = {width: 380, height: 280};
 
 interface DispersionCaptionProps {
-  chartHeight: number;
+  chartSize: Size;
 }
 
 export const DispersionCaption = memo(function DispersionCaptionView({
-  chartHeight,
+  chartSize,
 }: DispersionCaptionProps) {
+  const hasDetail =
+    chartSize.width >= MIN_DETAILED_CHART_SIZE.width &&
+    chartSize.height >= MIN_DETAILED_CHART_SIZE.height;
+
   return (
     <View style={styles.dispersionCaption}>
       <View style={styles.dispersionTitle}>
@@ -34,7 +39,7 @@ export const DispersionCaption = memo(function DispersionCaptionView({
           {translate('charts.dispersion')}
         </Text>
       </View>
-      {chartHeight >= MIN_DETAILED_CHART_HEIGHT && (
+      {hasDetail && (
         <Text variant="caption" color="textMuted">
           {translate('charts.dispersionDetail', {
             face: FACE_ERROR_DEG,

@@ -62,7 +62,7 @@ export function TopDownChart({
         )}
       </TopDownPlot>
       <View style={[columnStyle, styles.leftColumn]}>
-        <DispersionCaption chartHeight={size.height} />
+        <DispersionCaption chartSize={size} />
         {result.lateralM > 0 && <NoteChips notes={notes} />}
       </View>
       <View style={[columnStyle, styles.rightColumn]}>

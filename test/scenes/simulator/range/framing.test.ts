@@ -19,17 +19,22 @@ const orbitArbitrary = fc
   })
   .map(change => cameraReducer(DEFAULT_ORBIT, rotateCamera(change)));
 
-function frameShot(inputs, orbit = DEFAULT_ORBIT, units = 'imperial') {
+function frameShot(
+  inputs,
+  orbit = DEFAULT_ORBIT,
+  units = 'imperial',
+  ghost = null,
+) {
   const shot = createShot(inputs);
   const {camera, markers} = computeFraming(
-    {shot, ghost: null, units, size: SIZE},
+    {shot, ghost, units, size: SIZE},
     orbit,
   );
   return {
     shot,
     camera,
     markers,
-    labels: layOutMarkers(markers, shot, null, camera),
+    labels: layOutMarkers(markers, shot, ghost, camera),
     projectFlightPoint: point => projectPoint(camera, toWorldPoint(point)),
   };
 }
@@ -48,6 +53,18 @@ it('keeps every flight inside the frustum from every orbit', () => {
       expect(Math.max(...deviceCoordinates.map(Math.abs))).toBeLessThan(1);
     },
   );
+});
+
+it('keeps the landing point in view at the maximum zoom', () => {
+  assertProperty(inputsArbitrary, orbitArbitrary, (inputs, orbit) => {
+    const {shot, camera} = frameShot(inputs, {...orbit, zoom: 3});
+
+    const {x, y} = toWorldPoint(shot.result.landingPoint).project(
+      camera.perspectiveCamera,
+    );
+
+    expect(Math.max(Math.abs(x), Math.abs(y))).toBeLessThan(1);
+  });
 });
 
 it('keeps the camera above the ground', () => {
@@ -76,9 +93,14 @@ it('never overlaps two marker labels', () => {
 });
 
 it.each(CLUB_IDS)(
-  'labels every marker of the %s preset from the default orbit',
+  'labels every marker of the %s preset beside a Driver ghost from the default orbit',
   clubId => {
-    const {markers, labels} = frameShot({clubId});
+    const {markers, labels} = frameShot(
+      {clubId},
+      DEFAULT_ORBIT,
+      'imperial',
+      createShot(),
+    );
 
     expect(labels.map(label => label.text)).toEqual(
       markers.map(marker => marker.label),

@@ -1,4 +1,5 @@
 import {CLUB_PRESETS} from '@/constants/clubs';
+import {FAIRWAY_WIDTH_M} from '@/constants/fairway';
 import {DISTANCE_UNITS} from '@/constants/units';
 import {computeExtents} from '@/features/shot';
 import type {Units} from '@/types/settings';
@@ -15,29 +16,36 @@ const MARKER_INTERVAL = 50;
 const WEDGE_MARKER_INTERVAL = 25;
 
 const ARC_POINT_COUNT = 11;
+/** The angle by which an arc extends beyond each edge of the fairway. */
+const ARC_SPREAD_RAD = 0.24;
 
-/** One marker per interval up to the auto-scaled limit, and at least one. The first shows the unit. */
+/** Markers up to the auto-scaled limit; a wedge adds the intermediate ones within its own limit. The first shows the unit. */
 export function createMarkers(
   shot: Shot,
   ghost: Shot | null,
   units: Units,
 ): Marker[] {
-  const interval =
-    CLUB_PRESETS[shot.inputs.clubId].category === 'wedge'
-      ? WEDGE_MARKER_INTERVAL
-      : MARKER_INTERVAL;
-  const intervalM = interval * DISTANCE_UNITS[units].sizeM;
-  const markerCount = Math.max(
-    1,
-    Math.floor(computeExtents(shot, ghost).downrangeM / intervalM),
-  );
+  const {sizeM} = DISTANCE_UNITS[units];
+  function getMultiples(interval: number, limitM: number): number[] {
+    const count = Math.max(1, Math.floor(limitM / sizeM / interval));
+    return Array.from({length: count}, (_, index) => (index + 1) * interval);
+  }
 
-  return Array.from({length: markerCount}, (_, index) => ({
+  const isWedge = CLUB_PRESETS[shot.inputs.clubId].category === 'wedge';
+  const distances = new Set([
+    ...(isWedge
+      ? getMultiples(
+          WEDGE_MARKER_INTERVAL,
+          computeExtents(shot, null).downrangeM,
+        )
+      : []),
+    ...getMultiples(MARKER_INTERVAL, computeExtents(shot, ghost).downrangeM),
+  ]);
+
+  return Array.from(distances, (distance, index) => ({
     label:
-      index === 0
-        ? formatDistance(intervalM, units)
-        : String((index + 1) * interval),
-    distanceM: (index + 1) * intervalM,
+      index === 0 ? formatDistance(distance * sizeM, units) : String(distance),
+    distanceM: distance * sizeM,
   }));
 }
 
@@ -46,8 +54,13 @@ export function getArcPoint(
   {distanceM}: Marker,
   widthFraction: number,
 ): FlightPoint {
-  const y = (14 + 0.24 * distanceM) * widthFraction;
-  return {x: Math.sqrt(distanceM ** 2 - y ** 2), y, z: 0};
+  const halfLengthM = FAIRWAY_WIDTH_M / 2 + ARC_SPREAD_RAD * distanceM;
+  const bearingRad = (halfLengthM * widthFraction) / distanceM;
+  return {
+    x: distanceM * Math.cos(bearingRad),
+    y: distanceM * Math.sin(bearingRad),
+    z: 0,
+  };
 }
 
 export function getArcPoints(marker: Marker): FlightPoint[] {

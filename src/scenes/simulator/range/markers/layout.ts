@@ -1,7 +1,7 @@
 import type {ScreenPoint} from '@/types/geometry';
-import type {Shot} from '@/types/shot';
+import type {FlightPoint, Shot} from '@/types/shot';
 import {
-  getDepth,
+  getDepthM,
   NEAR_M,
   projectPoint,
   type RangeCamera,
@@ -22,9 +22,9 @@ const LABEL_GAP = 2;
 /** The radius of the landing dot. */
 const FLIGHT_CLEARANCE = 6;
 /** The positions to try on each side of an arc, in order of preference. */
-const WIDTH_FRACTIONS = [0.85, 1, 0.7, 0.55, 0.4, 0.2];
+const WIDTH_FRACTIONS = [0.55, 0.7, 0.85, 1, 0.4, 1.25, 0.2];
 
-function isWithin(
+function isPointNearLabel(
   label: MarkerLabel,
   point: ScreenPoint,
   marginX: number,
@@ -33,6 +33,12 @@ function isWithin(
   return (
     Math.abs(label.x - point.x) < label.width / 2 + marginX &&
     Math.abs(label.y - point.y) < LABEL_HEIGHT / 2 + marginY
+  );
+}
+
+function isCoveringAny(label: MarkerLabel, points: ScreenPoint[]): boolean {
+  return points.some(point =>
+    isPointNearLabel(label, point, FLIGHT_CLEARANCE, FLIGHT_CLEARANCE),
   );
 }
 
@@ -46,7 +52,7 @@ function getVisibleCandidates(
 
   return widthFractions
     .map(widthFraction => toWorldPoint(getArcPoint(marker, widthFraction)))
-    .filter(worldPoint => getDepth(camera, worldPoint) > NEAR_M)
+    .filter(worldPoint => getDepthM(camera, worldPoint) > NEAR_M)
     .map(worldPoint => projectPoint(camera, worldPoint))
     .filter(
       ({x, y}) =>
@@ -56,18 +62,18 @@ function getVisibleCandidates(
     .map(({x, y}) => ({x, y, width, text: marker.label}));
 }
 
-/** Slides each label along its arc until it clears the other labels and, where possible, the flights. A label with no free position is omitted. */
+/** Slides each label along its arc until it clears the landing dots, the other labels and, where possible, the tracer. A label with no free position is omitted. */
 export function layOutMarkers(
   markers: Marker[],
   shot: Shot,
   ghost: Shot | null,
   camera: RangeCamera,
 ): MarkerLabel[] {
-  const obstaclePoints = ghost
-    ? [...shot.result.points, ghost.result.landingPoint]
-    : shot.result.points;
-  const obstacles = obstaclePoints.map(point =>
-    projectPoint(camera, toWorldPoint(point)),
+  const projectFlightPoint = (point: FlightPoint) =>
+    projectPoint(camera, toWorldPoint(point));
+  const tracerPoints = shot.result.points.map(projectFlightPoint);
+  const landingPoints = [shot, ghost ?? shot].map(({result}) =>
+    projectFlightPoint(result.landingPoint),
   );
   const labels: MarkerLabel[] = [];
 
@@ -83,8 +89,9 @@ export function layOutMarkers(
       camera,
     ).filter(
       candidate =>
+        !isCoveringAny(candidate, landingPoints) &&
         !labels.some(label =>
-          isWithin(
+          isPointNearLabel(
             candidate,
             label,
             label.width / 2 + LABEL_GAP,
@@ -94,10 +101,7 @@ export function layOutMarkers(
     );
     const label =
       freeCandidates.find(
-        candidate =>
-          !obstacles.some(point =>
-            isWithin(candidate, point, FLIGHT_CLEARANCE, FLIGHT_CLEARANCE),
-          ),
+        candidate => !isCoveringAny(candidate, tracerPoints),
       ) ?? freeCandidates[0];
     if (label) {
       labels.push(label);

@@ -5,7 +5,7 @@ import {getArcPoints} from '../markers/distances';
 import {createLineGradient, Ribbon} from '../primitives/Ribbon';
 import {RENDER_ORDER} from './renderOrder';
 
-const ARC_GRADIENT = createLineGradient(0.9, colors.text, 0.32);
+const ARC_GRADIENT = createLineGradient(0.9, colors.text, 0.42);
 
 export function DistanceArcs({markers, camera}: RangeFraming) {
   return markers.map((marker, index) => (

@@ -2,14 +2,14 @@ import {rangeColors} from '@/theme';
 import {type RangeCamera, toWorldPoint} from '../camera';
 import {Dot} from '../primitives/Dot';
 import {PolygonMesh} from '../primitives/PolygonMesh';
-import {createPyramid, getTreeLineOffset, type GradientStop} from '../scenery';
+import {createPyramid, getTreeLineOffsetM, type GradientStop} from '../scenery';
 import {RENDER_ORDER} from './renderOrder';
 
 const LAMP_HEIGHT_M = 36;
 const POLE_RADIUS_M = 0.5;
 
 const POLE_BASES = [110, 220, 330].flatMap(x =>
-  [-1, 1].map(side => ({x, y: side * (getTreeLineOffset(x) - 6), z: 0})),
+  [-1, 1].map(side => ({x, y: side * (getTreeLineOffsetM(x) - 6), z: 0})),
 );
 const POLE_POLYGONS = POLE_BASES.flatMap(base =>
   createPyramid(

@@ -1,13 +1,13 @@
 import {memo} from 'react';
-import {rangeColors} from '@/theme';
 import type {Shot} from '@/types/shot';
 import type {RangeFraming} from '../framing';
-import {FOG_FAR_M, FOG_NEAR_M} from '../scenery';
-import {CameraRig} from './CameraRig';
+import {CameraSync} from './CameraSync';
 import {Clouds} from './Clouds';
 import {DistanceArcs} from './DistanceArcs';
 import {Flags} from './Flags';
 import {Floodlights} from './Floodlights';
+import {Fog} from './Fog';
+import {FrameRenderer} from './FrameRenderer';
 import {GhostTracer} from './GhostTracer';
 import {Ground} from './Ground';
 import {Hills} from './Hills';
@@ -18,7 +18,6 @@ import {Trees} from './Trees';
 const StaticScenery = memo(function StaticSceneryView() {
   return (
     <>
-      <fog attach="fog" args={[rangeColors.fog, FOG_NEAR_M, FOG_FAR_M]} />
       <Sky />
       <Clouds />
       <Hills />
@@ -45,7 +44,9 @@ export function RangeScene({
 }: RangeSceneProps) {
   return (
     <>
-      <CameraRig camera={camera} />
+      <CameraSync camera={camera} />
+      <FrameRenderer />
+      <Fog camera={camera} />
       <StaticScenery />
       <Floodlights camera={camera} />
       <DistanceArcs markers={markers} camera={camera} />

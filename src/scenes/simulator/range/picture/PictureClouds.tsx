@@ -1,7 +1,7 @@
 import {Defs, Ellipse, G, RadialGradient, Stop} from 'react-native-svg';
 import {toRadians} from '@/utils/math';
 import {
-  getDepth,
+  getDepthM,
   getMetersPerPoint,
   NEAR_M,
   projectPoint,
@@ -18,7 +18,7 @@ export function PictureClouds({camera}: PictureCloudsProps) {
 
   return CLOUDS.map((cloud, index) => {
     const worldCenter = getSkyPoint(cloud.bearingDeg, cloud.elevationDeg);
-    if (getDepth(camera, worldCenter) <= NEAR_M) {
+    if (getDepthM(camera, worldCenter) <= NEAR_M) {
       return null;
     }
     const center = projectPoint(camera, worldCenter);

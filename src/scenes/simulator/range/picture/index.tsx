@@ -11,11 +11,28 @@ import type {FlightPoint} from '@/types/shot';
 import {projectPoint, toWorldPoint} from '../camera';
 import {getArcPoints} from '../markers/distances';
 import {RangeFrame} from '../RangeFrame';
-import {FLAG_POLYGONS, GROUND_POLYGONS, HILL_POLYGONS, TREES} from '../scenery';
+import {
+  FLAG_POLYGONS,
+  GROUND_POLYGONS,
+  HILL_POLYGONS,
+  SKY_GRADIENT,
+  TREES,
+} from '../scenery';
 import {useRangeFraming} from '../useRangeFraming';
+import {HorizonGradient} from './HorizonGradient';
 import {PictureClouds} from './PictureClouds';
-import {PictureSky} from './PictureSky';
-import {projectPolygons, projectTrees} from './projection';
+import {type FilledPath, projectPolygons, projectTrees} from './projection';
+
+/** Approximates the GL fog on the ground, by elevation instead of depth. */
+const GROUND_FOG_GRADIENT = [
+  {offset: -5, color: rangeColors.fog, opacity: 0},
+  {offset: -0.5, color: rangeColors.fog, opacity: 1},
+  {offset: 0, color: rangeColors.fog, opacity: 0},
+];
+
+function renderPath(path: FilledPath, index: number) {
+  return <Path key={index} {...path} />;
+}
 
 /** The range as SVG from the current camera, for the share card: phones cannot capture a GL view reliably. */
 export function RangePicture(props: ShotChartProps) {
@@ -29,20 +46,18 @@ export function RangePicture(props: ShotChartProps) {
   const shadowPoints = projectLine(
     shot.result.points.map(point => ({...point, z: 0})),
   );
-  const sceneryPaths = [
-    ...projectPolygons([...HILL_POLYGONS, ...GROUND_POLYGONS], camera),
-    ...projectTrees(TREES, camera),
-    ...projectPolygons(FLAG_POLYGONS, camera),
-  ];
 
   return (
     <RangeFrame {...props} framing={framing}>
       <ChartLayer size={size}>
-        <PictureSky camera={camera} />
+        <HorizonGradient gradient={SKY_GRADIENT} camera={camera} />
         <PictureClouds camera={camera} />
-        {sceneryPaths.map((path, index) => (
-          <Path key={index} {...path} />
-        ))}
+        {projectPolygons([...HILL_POLYGONS, ...GROUND_POLYGONS], camera).map(
+          renderPath,
+        )}
+        <HorizonGradient gradient={GROUND_FOG_GRADIENT} camera={camera} />
+        {projectTrees(TREES, camera).map(renderPath)}
+        {projectPolygons(FLAG_POLYGONS, camera).map(renderPath)}
         <Path
           d={markers
             .map(marker => createLinePath(projectLine(getArcPoints(marker))))

@@ -2,20 +2,14 @@ import {Color, MathUtils, ShapeUtils, type Vector3} from 'three';
 import {createLinePath} from '@/components/Chart';
 import {rangeColors} from '@/theme';
 import {
-  getDepth,
+  getDepthM,
   getMetersPerPoint,
   NEAR_M,
   projectPoint,
   type RangeCamera,
   toWorldPoint,
 } from '../camera';
-import {
-  FOG_FAR_M,
-  FOG_NEAR_M,
-  type Polygon,
-  type Tree,
-  TREE_TIERS,
-} from '../scenery';
+import {getFogRange, type Polygon, type Tree, TREE_TIERS} from '../scenery';
 
 export interface FilledPath {
   d: string;
@@ -26,8 +20,8 @@ export interface FilledPath {
 function clipToNearPlane(vertices: Vector3[], camera: RangeCamera): Vector3[] {
   return vertices.flatMap((start, index) => {
     const end = vertices[(index + 1) % vertices.length] ?? start;
-    const startDistanceM = getDepth(camera, start) - NEAR_M;
-    const endDistanceM = getDepth(camera, end) - NEAR_M;
+    const startDistanceM = getDepthM(camera, start) - NEAR_M;
+    const endDistanceM = getDepthM(camera, end) - NEAR_M;
     const keptVertices = startDistanceM >= 0 ? [start] : [];
     if (startDistanceM * endDistanceM < 0) {
       keptVertices.push(
@@ -66,10 +60,11 @@ export function projectPolygons(
 
 /** The silhouettes of the trees in front of the camera, farthest first. */
 export function projectTrees(trees: Tree[], camera: RangeCamera): FilledPath[] {
+  const {nearM, farM} = getFogRange(camera);
   return trees
     .map(tree => ({
       ...tree,
-      depthM: getDepth(camera, toWorldPoint({...tree, z: tree.heightM})),
+      depthM: getDepthM(camera, toWorldPoint({...tree, z: tree.heightM})),
     }))
     .filter(({depthM}) => depthM > NEAR_M)
     .sort((first, second) => second.depthM - first.depthM)
@@ -90,7 +85,7 @@ export function projectTrees(trees: Tree[], camera: RangeCamera): FilledPath[] {
         .lerp(new Color(rangeColors.foliageLit), brightness / 3)
         .lerp(
           new Color(rangeColors.fog),
-          MathUtils.smoothstep(depthM, FOG_NEAR_M, FOG_FAR_M),
+          MathUtils.smoothstep(depthM, nearM, farM),
         );
       return {d: tierPaths.join(''), fill: color.getStyle()};
     });

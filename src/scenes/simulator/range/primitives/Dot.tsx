@@ -1,6 +1,6 @@
 import {Vector3} from 'three';
 import {toRadians} from '@/utils/math';
-import {getDepth, getMetersPerPoint, type RangeCamera} from '../camera';
+import {getDepthM, getMetersPerPoint, type RangeCamera} from '../camera';
 import type {GradientStop} from '../scenery';
 import {ColorMesh, type MeshProps} from './ColorMesh';
 import {createRadialGeometry} from './geometry';
@@ -30,7 +30,7 @@ export function Dot({position, gradient, camera, ...meshProps}: DotProps) {
     <object3D
       position={position}
       quaternion={camera.perspectiveCamera.quaternion}
-      scale={getMetersPerPoint(camera) * getDepth(camera, position)}>
+      scale={getMetersPerPoint(camera) * getDepthM(camera, position)}>
       <ColorMesh {...meshProps} geometry={geometry} />
     </object3D>
   );

@@ -47,11 +47,10 @@ export function createStripGeometry(
   const indices: number[] = [];
 
   for (let section = 0; section < sectionCount - 1; section += 1) {
-    for (
-      let stop = 0;
-      isSegmentDrawn(section) && stop < stopCount - 1;
-      stop += 1
-    ) {
+    if (!isSegmentDrawn(section)) {
+      continue;
+    }
+    for (let stop = 0; stop < stopCount - 1; stop += 1) {
       const index = section * stopCount + stop;
       const nextIndex = index + stopCount;
       indices.push(

@@ -3,14 +3,14 @@ import {TEE_BOX_POLYGONS} from './teeBox';
 import {TURF_POLYGONS} from './turf';
 
 export {type Cloud, CLOUDS, getCloudGradient} from './clouds';
-export {FOG_FAR_M, FOG_NEAR_M} from './fog';
+export {getFogRange} from './fog';
 export type {GradientStop} from './gradient';
 export {FLAG_POLYGONS} from './greens';
 export {HILL_POLYGONS} from './hills';
 export type {Polygon} from './polygon';
 export {createPyramid} from './pyramid';
 export {getSkyPoint, SKY_GRADIENT} from './sky';
-export {getTreeLineOffset, type Tree, TREE_TIERS, TREES} from './trees';
+export {getTreeLineOffsetM, type Tree, TREE_TIERS, TREES} from './trees';
 
 /** Coplanar, in drawing order. */
 export const GROUND_POLYGONS = [

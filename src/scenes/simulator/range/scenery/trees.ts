@@ -21,7 +21,7 @@ const TREE_LINE_START_M = 30;
 const TREE_LINE_DEPTH_M = 34;
 
 /** The lateral distance of the tree lines, which diverge so that a slice still lands between them. */
-export function getTreeLineOffset(downrangeM: number): number {
+export function getTreeLineOffsetM(downrangeM: number): number {
   return 56 + 0.27 * downrangeM;
 }
 
@@ -45,14 +45,14 @@ function createTrees(): Tree[] {
       );
       return createTree(
         x,
-        side * (getTreeLineOffset(x) + getRandom(0, TREE_LINE_DEPTH_M)),
+        side * (getTreeLineOffsetM(x) + getRandom(0, TREE_LINE_DEPTH_M)),
       );
     }),
   );
   const backTrees = Array.from({length: BACK_TREE_COUNT}, (_, index) =>
     createTree(
       RANGE_END_M + getRandom(0, TREE_LINE_DEPTH_M),
-      (getTreeLineOffset(RANGE_END_M) + TREE_LINE_DEPTH_M) *
+      (getTreeLineOffsetM(RANGE_END_M) + TREE_LINE_DEPTH_M) *
         ((2 * index) / BACK_TREE_COUNT - 1),
     ),
   );

@@ -3,12 +3,12 @@ import {useLayoutEffect} from 'react';
 import type {Camera} from 'three';
 import type {RangeCamera} from '../camera';
 
-interface CameraRigProps {
+interface CameraSyncProps {
   camera: RangeCamera;
 }
 
 /** Copies camera into the renderer's camera, and requests a frame after a change or a return to the foreground. */
-export function CameraRig({camera}: CameraRigProps) {
+export function CameraSync({camera}: CameraSyncProps) {
   const renderCamera: Camera = useThree(state => state.camera);
   const frameloop = useThree(state => state.frameloop);
   const invalidate = useThree(state => state.invalidate);
