@@ -21,9 +21,13 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 /** Tests of code that does not depend on the platform; they run once. */
-const LOGIC_DIRECTORIES = ['physics', 'features', 'utils', 'native'].map(
-  directory => `<rootDir>/test/${directory}/`,
-);
+const LOGIC_DIRECTORIES = [
+  'physics',
+  'features',
+  'utils',
+  'theme',
+  'native',
+].map(directory => `<rootDir>/test/${directory}/`);
 
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/test'],

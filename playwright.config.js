@@ -5,7 +5,21 @@ const port = process.env.PREVIEW_PORT ?? 4173;
 const baseURL = `http://127.0.0.1:${port}`;
 
 module.exports = defineConfig({
-  testDir: 'e2e',
+  projects: [
+    {name: 'e2e', testDir: 'e2e'},
+    {
+      name: 'screenshots',
+      testDir: 'scripts/screenshots',
+      testMatch: 'capture.js',
+      fullyParallel: true,
+    },
+    {
+      name: 'bench',
+      testDir: 'bench',
+      testMatch: '*.bench.js',
+      timeout: 900_000,
+    },
+  ],
   reporter: 'list',
   timeout: 90_000,
   expect: {timeout: 15_000},

@@ -4,6 +4,7 @@ import {getCountry, usesMetricSystem} from 'react-native-localize';
 import App from '../App';
 import {DeviceFrame} from './DeviceFrame';
 import {loadFonts} from './fonts';
+import {applyFontScale} from './fontScale';
 import {keyboard} from './keyboard';
 import {createShareImage} from './shareImage';
 import {storage} from './storage';
@@ -31,4 +32,5 @@ document.head.insertAdjacentHTML(
   '<link rel="icon" href="data:,">',
 );
 
+applyFontScale();
 startPreview();

@@ -5,9 +5,18 @@ function rejectOperation(key) {
   return Promise.reject(new Error(`Simulated storage fault for key "${key}"`));
 }
 
-/** AsyncStorage on localStorage. ?failReads and ?failWrites make the respective calls reject. */
+function getItem(key) {
+  if (options.has('hangReads')) {
+    return new Promise(() => {});
+  }
+  return options.has('failReads')
+    ? rejectOperation(key)
+    : AsyncStorage.getItem(key);
+}
+
+/** AsyncStorage on localStorage, with the faults ?failReads, ?hangReads and ?failWrites. */
 export const storage = {
-  getItem: options.has('failReads') ? rejectOperation : AsyncStorage.getItem,
+  getItem,
   setItem: options.has('failWrites') ? rejectOperation : AsyncStorage.setItem,
   removeItem: AsyncStorage.removeItem,
 };

@@ -12,7 +12,7 @@ async function renderWithOutcome(outcome = new Promise(() => {})) {
 }
 
 it.each(['shared', 'cancelled'])(
-  'shows no toast for the outcome "%s"',
+  'returns to idle without a toast for the outcome "%s"',
   async outcome => {
     await renderWithOutcome(outcome);
 
