@@ -1,6 +1,6 @@
 import {toRadians} from '@/utils/math';
 import type {LaunchConditions} from './impact';
-import type {DerivativeFunction} from './rungeKutta';
+import type {AccelerationFunction} from './rungeKutta';
 
 const GRAVITY_MPS2 = 9.81;
 const BALL_MASS_KG = 0.04593;
@@ -42,15 +42,15 @@ function computeSpinAxis({
   };
 }
 
-/** The equations of motion under gravity, drag (along -v) and Magnus lift (along axis × v). */
-export function createEquationsOfMotion(
+/** The ball's acceleration from gravity, drag (along -v) and Magnus lift (along axis × v). */
+export function createAccelerationFunction(
   launchConditions: LaunchConditions,
-): DerivativeFunction {
+): AccelerationFunction {
   const axis = computeSpinAxis(launchConditions);
   const launchSurfaceSpeedMps =
     BALL_RADIUS_M * launchConditions.spinRpm * RAD_PER_S_PER_RPM;
 
-  return (output, {vx, vy, vz}, timeS) => {
+  return (output, vx, vy, vz, timeS) => {
     const speedMps = Math.sqrt(vx * vx + vy * vy + vz * vz);
     const spinRatio =
       (launchSurfaceSpeedMps * SPIN_RETAINED_PER_S ** timeS) / speedMps;
@@ -65,12 +65,9 @@ export function createEquationsOfMotion(
     const dragPerS = FORCE_FACTOR_PER_M * dragCoefficient * speedMps;
     const liftPerS = FORCE_FACTOR_PER_M * liftCoefficient * speedMps;
 
-    output.x = vx;
-    output.y = vy;
-    output.z = vz;
-    output.vx = liftPerS * (axis.y * vz - axis.z * vy) - dragPerS * vx;
-    output.vy = liftPerS * (axis.z * vx - axis.x * vz) - dragPerS * vy;
-    output.vz =
+    output.x = liftPerS * (axis.y * vz - axis.z * vy) - dragPerS * vx;
+    output.y = liftPerS * (axis.z * vx - axis.x * vz) - dragPerS * vy;
+    output.z =
       liftPerS * (axis.x * vy - axis.y * vx) - dragPerS * vz - GRAVITY_MPS2;
   };
 }

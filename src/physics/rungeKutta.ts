@@ -1,6 +1,6 @@
-/* The stepper writes into preallocated objects: Hermes has no JIT, and allocating per step more than doubles the cost of a flight. */
+// The stepper writes into preallocated objects: Hermes has no JIT, and allocating per step more than doubles the cost of a flight.
 
-/** Position in m and velocity in m/s, or the time derivative of both. */
+/** Position in m and velocity in m/s. */
 export interface State {
   x: number;
   y: number;
@@ -10,56 +10,32 @@ export interface State {
   vz: number;
 }
 
-/** Writes the time derivative of state at timeS into output. */
-export type DerivativeFunction = (
-  output: State,
-  state: State,
-  timeS: number,
-) => void;
-
-export function createState(): State {
-  return {x: 0, y: 0, z: 0, vx: 0, vy: 0, vz: 0};
-}
-
-/** Writes state + slope · scale into output and returns output. */
-function addScaled(
-  output: State,
-  state: State,
-  slope: State,
-  scale: number,
-): State {
-  output.x = state.x + slope.x * scale;
-  output.y = state.y + slope.y * scale;
-  output.z = state.z + slope.z * scale;
-  output.vx = state.vx + slope.vx * scale;
-  output.vy = state.vy + slope.vy * scale;
-  output.vz = state.vz + slope.vz * scale;
-  return output;
-}
+/** Writes the acceleration in m/s² at the velocity (vx, vy, vz) and timeS into output. */
+export type AccelerationFunction = (output: {x: number; y: number; z: number}, vx: number, vy: number, vz: number, timeS: number) => void;
 
 /** Returns a classical fourth-order Runge-Kutta step, which writes the state at timeS + dt into output. */
-export function createRungeKuttaStepper(
-  computeDerivative: DerivativeFunction,
-  dt: number,
-) {
-  const k1 = createState();
-  const k2 = createState();
-  const k3 = createState();
-  const k4 = createState();
-  const stage = createState();
+export function createRungeKuttaStepper(computeAcceleration: AccelerationFunction, dt: number) {
+  const k1 = {x: 0, y: 0, z: 0};
+  const k2 = {...k1};
+  const k3 = {...k1};
+  const k4 = {...k1};
+  const halfDt = dt / 2;
+  const sixthDt = dt / 6;
 
-  return (output: State, state: State, timeS: number): void => {
-    computeDerivative(k1, state, timeS);
-    computeDerivative(k2, addScaled(stage, state, k1, dt / 2), timeS + dt / 2);
-    computeDerivative(k3, addScaled(stage, state, k2, dt / 2), timeS + dt / 2);
-    computeDerivative(k4, addScaled(stage, state, k3, dt), timeS + dt);
+  // prettier-ignore
+  return (output: State, {x, y, z, vx, vy, vz}: State, timeS: number): void => {
+    computeAcceleration(k1, vx,                 vy,                 vz,                 timeS);
+    computeAcceleration(k2, vx + k1.x * halfDt, vy + k1.y * halfDt, vz + k1.z * halfDt, timeS + halfDt);
+    computeAcceleration(k3, vx + k2.x * halfDt, vy + k2.y * halfDt, vz + k2.z * halfDt, timeS + halfDt);
+    computeAcceleration(k4, vx + k3.x * dt,     vy + k3.y * dt,     vz + k3.z * dt,     timeS + dt);
 
-    const weight = dt / 6;
-    output.x = state.x + weight * (k1.x + 2 * (k2.x + k3.x) + k4.x);
-    output.y = state.y + weight * (k1.y + 2 * (k2.y + k3.y) + k4.y);
-    output.z = state.z + weight * (k1.z + 2 * (k2.z + k3.z) + k4.z);
-    output.vx = state.vx + weight * (k1.vx + 2 * (k2.vx + k3.vx) + k4.vx);
-    output.vy = state.vy + weight * (k1.vy + 2 * (k2.vy + k3.vy) + k4.vy);
-    output.vz = state.vz + weight * (k1.vz + 2 * (k2.vz + k3.vz) + k4.vz);
+    output.vx = vx + sixthDt * (k1.x + 2 * (k2.x + k3.x) + k4.x);
+    output.vy = vy + sixthDt * (k1.y + 2 * (k2.y + k3.y) + k4.y);
+    output.vz = vz + sixthDt * (k1.z + 2 * (k2.z + k3.z) + k4.z);
+
+    // The same 1-2-2-1 weighting of the four stage velocities above, simplified.
+    output.x = x + dt * (vx + sixthDt * (k1.x + k2.x + k3.x));
+    output.y = y + dt * (vy + sixthDt * (k1.y + k2.y + k3.y));
+    output.z = z + dt * (vz + sixthDt * (k1.z + k2.z + k3.z));
   };
 }
