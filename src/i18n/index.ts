@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {I18n} from 'i18n-js';
 import {en} from './en';
 
@@ -12,9 +13,12 @@ export type TranslationKey = StringPaths<typeof en>;
 
 const i18n = new I18n({en});
 
+/** Most lookups during a drag have no parameters. */
+const getStaticText = weakMapMemoize((key: TranslationKey) => i18n.t(key));
+
 export function translate(
   key: TranslationKey,
   parameters?: Record<string, string | number>,
 ): string {
-  return i18n.t(key, parameters);
+  return parameters ? i18n.t(key, parameters) : getStaticText(key);
 }

@@ -11,10 +11,19 @@ export interface State {
 }
 
 /** Writes the acceleration in m/s² at the velocity (vx, vy, vz) and timeS into output. */
-export type AccelerationFunction = (output: {x: number; y: number; z: number}, vx: number, vy: number, vz: number, timeS: number) => void;
+export type AccelerationFunction = (
+  output: {x: number; y: number; z: number},
+  vx: number,
+  vy: number,
+  vz: number,
+  timeS: number,
+) => void;
 
 /** Returns a classical fourth-order Runge-Kutta step, which writes the state at timeS + dt into output. */
-export function createRungeKuttaStepper(computeAcceleration: AccelerationFunction, dt: number) {
+export function createRungeKuttaStepper(
+  computeAcceleration: AccelerationFunction,
+  dt: number,
+) {
   const k1 = {x: 0, y: 0, z: 0};
   const k2 = {...k1};
   const k3 = {...k1};

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text} from '../Text';
 import {styles} from './styles';
 
@@ -7,33 +8,41 @@ export interface AxisTick {
   position: number;
 }
 
-interface AxisLabelsProps {
-  leftTicks: AxisTick[];
-  bottomTicks: AxisTick[];
+interface AxisLabelProps extends AxisTick {
+  axis: 'left' | 'bottom';
 }
 
-/** Native text: SVG text reloads its typeface on every draw on Android. */
-export function AxisLabels({leftTicks, bottomTicks}: AxisLabelsProps) {
+const AxisLabel = memo(function AxisLabelView({
+  axis,
+  label,
+  position,
+}: AxisLabelProps) {
   return (
-    <>
-      {leftTicks.map(({label, position}, index) => (
-        <Text
-          key={index}
-          variant="caption"
-          color="axisLabel"
-          style={[styles.leftAxisLabel, {top: position}]}>
-          {label}
-        </Text>
-      ))}
-      {bottomTicks.map(({label, position}, index) => (
-        <Text
-          key={index}
-          variant="caption"
-          color="axisLabel"
-          style={[styles.bottomAxisLabel, {left: position}]}>
-          {label}
-        </Text>
-      ))}
-    </>
+    <Text
+      variant="caption"
+      color="axisLabel"
+      style={
+        axis === 'left'
+          ? [styles.leftAxisLabel, {top: position}]
+          : [styles.bottomAxisLabel, {left: position}]
+      }>
+      {label}
+    </Text>
   );
+});
+
+interface AxisLabelsProps extends Pick<AxisLabelProps, 'axis'> {
+  ticks: AxisTick[];
+}
+
+/** Native text, since SVG text reloads its typeface on every draw on Android. Rounded positions let most labels skip a re-render. */
+export function AxisLabels({axis, ticks}: AxisLabelsProps) {
+  return ticks.map(({label, position}, index) => (
+    <AxisLabel
+      key={index}
+      axis={axis}
+      label={label}
+      position={Math.round(position)}
+    />
+  ));
 }

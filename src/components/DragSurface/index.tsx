@@ -1,6 +1,10 @@
-import {useMemo, useRef} from 'react';
-import {View} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {memo, useMemo, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  Gesture,
+  GestureDetector,
+  type PanGesture,
+} from 'react-native-gesture-handler';
 import type {ScreenPoint} from '@/types/geometry';
 import {findMinimum} from '@/utils/math';
 import {useFrameThrottle} from '@/utils/useFrameThrottle';
@@ -37,6 +41,18 @@ function getTouchArea(handles: ScreenPoint[]) {
     height: Math.max(...yValues) + HANDLE_TOUCH_RADIUS - top,
   } as const;
 }
+
+const GestureArea = memo(function GestureAreaView({
+  gesture,
+}: {
+  gesture: PanGesture;
+}) {
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+});
 
 /** Routes each drag to the handle nearest to the initial touch. Handle positions are relative to the parent view. */
 export function DragSurface<Name>({testID, ...props}: DragSurfaceProps<Name>) {
@@ -88,12 +104,8 @@ export function DragSurface<Name>({testID, ...props}: DragSurfaceProps<Name>) {
   );
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        testID={testID}
-        collapsable={false}
-        style={getTouchArea(props.handles)}
-      />
-    </GestureDetector>
+    <View testID={testID} style={getTouchArea(props.handles)}>
+      <GestureArea gesture={gesture} />
+    </View>
   );
 }

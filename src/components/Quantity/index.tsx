@@ -1,7 +1,10 @@
+import {memo} from 'react';
 import {Text as NativeText} from 'react-native';
 import type {TextVariant} from '@/theme';
 import {Text} from '../Text';
 import {styles} from './styles';
+
+const Suffix = memo(NativeText);
 
 export interface QuantityProps {
   /** A formatted quantity such as "8 yd R"; the text after the number is drawn smaller. */
@@ -14,9 +17,7 @@ export function Quantity({value, variant}: QuantityProps) {
   return (
     <Text variant={variant} numberOfLines={1}>
       {number}
-      <NativeText style={styles.suffix}>
-        {value.slice(number.length)}
-      </NativeText>
+      <Suffix style={styles.suffix}>{value.slice(number.length)}</Suffix>
     </Text>
   );
 }

@@ -24,70 +24,69 @@ export function Stepper(props: StepperProps) {
   const visibleCaption = limitsHint ?? caption;
 
   return (
-    <Animated.View testID={`${label} stepper`} style={shakeStyle}>
-      <View
-        ref={state.viewRef}
-        style={[styles.stepper, state.isEditing && styles.editing]}>
-        <StepButton
-          label={label}
-          direction={-1}
-          isDisabled={value <= range.min}
-          onStep={state.onStep}
-          onStepEnd={state.onStepEnd}
-        />
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => state.textInputRef.current?.focus()}
+    <Animated.View
+      ref={state.viewRef}
+      testID={`${label} stepper`}
+      style={[styles.stepper, state.isEditing && styles.editing, shakeStyle]}>
+      <StepButton
+        label={label}
+        direction={-1}
+        isDisabled={value <= range.min}
+        onStep={state.onStep}
+        onStepEnd={state.onStepEnd}
+      />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => state.textInputRef.current?.focus()}
+        style={[
+          styles.fieldContainer,
+          !state.isEditing && styles.idleFieldContainer,
+        ]}>
+        <TextInput
+          ref={state.textInputRef}
+          aria-label={translate('common.stepper.field', {name: label})}
+          value={state.draftText ?? valueText}
+          // On iOS, selectTextOnFocus has no effect when a tap focuses the field.
+          selection={
+            state.isEditing && state.draftText === null
+              ? {start: 0, end: valueText.length}
+              : undefined
+          }
+          keyboardType={range.min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+          keyboardAppearance="dark"
+          returnKeyType="done"
+          autoCorrect={false}
+          selectTextOnFocus
+          selectionColor={colors.textSelection}
+          maxFontSizeMultiplier={maxFontScales.content}
+          onFocus={state.onFocus}
+          onChangeText={state.onChangeText}
+          onSubmitEditing={state.onEditingEnd}
+          onBlur={state.onEditingEnd}
           style={[
-            styles.fieldContainer,
-            !state.isEditing && styles.idleFieldContainer,
-          ]}>
-          <TextInput
-            ref={state.textInputRef}
-            aria-label={translate('common.stepper.field', {name: label})}
-            value={state.draftText ?? valueText}
-            // On iOS, selectTextOnFocus has no effect when a tap focuses the field.
-            selection={
-              state.isEditing && state.draftText === null
-                ? {start: 0, end: valueText.length}
-                : undefined
-            }
-            keyboardType={range.min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
-            keyboardAppearance="dark"
-            returnKeyType="done"
-            autoCorrect={false}
-            selectTextOnFocus
-            selectionColor={colors.textSelection}
-            maxFontSizeMultiplier={maxFontScales.content}
-            onFocus={state.onFocus}
-            onChangeText={state.onChangeText}
-            onSubmitEditing={state.onEditingEnd}
-            onBlur={state.onEditingEnd}
-            style={[
-              styles.field,
-              visibleCaption !== undefined && styles.captionedField,
-            ]}
-          />
-        </Pressable>
-        <StepButton
-          label={label}
-          direction={1}
-          isDisabled={value >= range.max}
-          onStep={state.onStep}
-          onStepEnd={state.onStepEnd}
+            styles.field,
+            visibleCaption !== undefined && styles.captionedField,
+          ]}
         />
-        {visibleCaption !== undefined && (
-          <View style={styles.caption}>
-            <Text
-              variant="caption"
-              color={limitsHint ? 'tracer' : captionColor}
-              maxFontSizeMultiplier={maxFontScales.pinned}>
-              {visibleCaption}
-            </Text>
-          </View>
-        )}
-      </View>
+      </Pressable>
+      <StepButton
+        label={label}
+        direction={1}
+        isDisabled={value >= range.max}
+        onStep={state.onStep}
+        onStepEnd={state.onStepEnd}
+      />
+      {visibleCaption !== undefined && (
+        <View style={styles.caption}>
+          <Text
+            variant="caption"
+            color={limitsHint ? 'tracer' : captionColor}
+            maxFontSizeMultiplier={maxFontScales.pinned}>
+            {visibleCaption}
+          </Text>
+        </View>
+      )}
     </Animated.View>
   );
 }

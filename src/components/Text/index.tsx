@@ -1,10 +1,10 @@
-import {createContext, useContext} from 'react';
+import {createContext, memo, useContext} from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import {type ColorName, colors, maxFontScales, type TextVariant} from '@/theme';
-import {styles} from './styles';
+import {type ColorName, maxFontScales, type TextVariant} from '@/theme';
+import {colorStyles, variantStyles} from './styles';
 
 /** The upper bound on the system font scale for every Text below it. A value of 1 disables scaling. */
 export const MaxFontScaleContext = createContext<number>(maxFontScales.content);
@@ -14,14 +14,19 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-export function Text({variant, color = 'text', style, ...props}: TextProps) {
+export const Text = memo(function TextView({
+  variant,
+  color = 'text',
+  style,
+  ...props
+}: TextProps) {
   const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
       allowFontScaling={maxFontScale > 1}
       maxFontSizeMultiplier={maxFontScale}
-      style={[styles[variant], {color: colors[color]}, style]}
+      style={[variantStyles[variant], colorStyles[color], style]}
       {...props}
     />
   );
-}
+});

@@ -1,4 +1,10 @@
 import {StyleSheet} from 'react-native';
-import {typography} from '@/theme';
+import {colors, typography} from '@/theme';
 
-export const styles = StyleSheet.create(typography);
+export const variantStyles = StyleSheet.create(typography);
+
+export const colorStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, {color}]),
+  ),
+);

@@ -89,10 +89,8 @@ export const TopDownGrid = memo(function TopDownGridView({
         />
         <Line {...targetLine} stroke={colors.targetLine} />
       </ChartLayer>
-      <AxisLabels
-        leftTicks={downrangeTicks}
-        bottomTicks={[unitTick, ...lateralTicks]}
-      />
+      <AxisLabels axis="left" ticks={downrangeTicks} />
+      <AxisLabels axis="bottom" ticks={[unitTick, ...lateralTicks]} />
     </>
   );
 });

@@ -1,9 +1,8 @@
-import {Canvas} from '@react-three/fiber/native';
 import {View} from 'react-native';
 import type {ShotChartProps} from '@/components/Chart';
 import {CameraControls} from './CameraControls';
-import {RangeScene} from './objects';
 import {PlayButton} from './PlayButton';
+import {RangeCanvas} from './RangeCanvas';
 import {RangeFrame} from './RangeFrame';
 import {useLiveRangeViewModel} from './useLiveRangeViewModel';
 
@@ -15,18 +14,13 @@ export function LiveRange(props: ShotChartProps) {
     <View collapsable={false}>
       <RangeFrame {...props} framing={framing}>
         {isCanvasMounted && (
-          <Canvas
-            flat
+          <RangeCanvas
             frameloop={frameloop}
-            collapsable={false}
-            pointerEvents="none">
-            <RangeScene
-              {...framing}
-              shot={props.shot}
-              ghost={props.ghost}
-              flightProgress={playback.flightProgress}
-            />
-          </Canvas>
+            {...framing}
+            shot={props.shot}
+            ghost={props.ghost}
+            flightProgress={playback.flightProgress}
+          />
         )}
       </RangeFrame>
       <CameraControls />

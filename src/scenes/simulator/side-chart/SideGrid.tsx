@@ -76,10 +76,8 @@ export const SideGrid = memo(function SideGridView({
           stroke={colors.gridLine}
         />
       </ChartLayer>
-      <AxisLabels
-        leftTicks={heightTicks}
-        bottomTicks={[unitTick, ...distanceTicks]}
-      />
+      <AxisLabels axis="left" ticks={heightTicks} />
+      <AxisLabels axis="bottom" ticks={[unitTick, ...distanceTicks]} />
     </>
   );
 });

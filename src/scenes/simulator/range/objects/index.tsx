@@ -28,7 +28,7 @@ const StaticScenery = memo(function StaticSceneryView() {
   );
 });
 
-interface RangeSceneProps extends RangeFraming {
+export interface RangeSceneProps extends RangeFraming {
   shot: Shot;
   ghost: Shot | null;
   /** The drawn part of the flight, from 0 to 1. */
