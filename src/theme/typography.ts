@@ -21,6 +21,9 @@ export const typography = {
   caption: {fontFamily: fonts.bold, fontSize: 11, lineHeight: 15},
 } as const satisfies Record<string, TextStyle>;
 
+/** An upper estimate of the mean character width in caption text, for positioning a label before layout. */
+export const CAPTION_CHARACTER_WIDTH = 6;
+
 export type TextVariant = keyof typeof typography;
 
 /** Upper bounds on the system font scale. */

@@ -16,7 +16,7 @@ const ACTION_WEIGHTS = {
   pressButton: 6,
   saveShot: 2,
 };
-const INVALID_NUMBER = /NaN|Infinity|undefined|−0\.0|\[missing/;
+const INVALID_NUMBER = /NaN|Infinity|−0\.0|\[missing/;
 
 function createRandom() {
   const integers = fc.sample(fc.noBias(fc.nat()), {

@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     overflow: 'hidden',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
   label: {flexShrink: 1, textAlign: 'center'},

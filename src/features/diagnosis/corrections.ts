@@ -60,7 +60,16 @@ function haveEqualAngles(first: ShotInputs, second: ShotInputs): boolean {
   return first.faceDeg === second.faceDeg && first.pathDeg === second.pathDeg;
 }
 
-/** Omits a correction that needs one itself, or that repeats missInputs or an earlier correction. */
+function isStraight({inputs}: Correction): boolean {
+  return (
+    classifyStart(inputs) === 'straight' && classifyCurve(inputs) === 'none'
+  );
+}
+
+/**
+ * Straight flights come first, since the others compensate one fault with another.
+ * Omits a correction that needs one itself, or that repeats missInputs or another correction.
+ */
 export function suggestCorrections(missInputs: ShotInputs): Correction[] {
   const candidates: Correction[] = [
     {
@@ -74,7 +83,7 @@ export function suggestCorrections(missInputs: ShotInputs): Correction[] {
     {kind: 'both', ...getShot({...missInputs, faceDeg: 0, pathDeg: 0})},
   ];
 
-  return candidates.filter((candidate, index) => {
+  const corrections = candidates.filter((candidate, index) => {
     const earlierInputs = [
       missInputs,
       ...candidates.slice(0, index).map(({inputs}) => inputs),
@@ -84,14 +93,8 @@ export function suggestCorrections(missInputs: ShotInputs): Correction[] {
       !earlierInputs.some(inputs => haveEqualAngles(inputs, candidate.inputs))
     );
   });
-}
-
-/** The first correction that flies straight; the others compensate one fault with another. */
-export function findRecommendedCorrection(
-  corrections: Correction[],
-): Correction | undefined {
-  return corrections.find(
-    ({inputs}) =>
-      classifyStart(inputs) === 'straight' && classifyCurve(inputs) === 'none',
-  );
+  return [
+    ...corrections.filter(isStraight),
+    ...corrections.filter(correction => !isStraight(correction)),
+  ];
 }

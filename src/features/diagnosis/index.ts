@@ -1,7 +1,6 @@
 export {getCoaching} from './coaching';
 export {
   type Correction,
-  findRecommendedCorrection,
   MAX_ON_TARGET_DEG,
   needsCorrection,
   suggestCorrections,

@@ -13,13 +13,14 @@ interface SimulatorLayout {
 
 export const LEGEND_HEIGHT = 32;
 const TABLET_OUTPUT_RATIO = 0.54;
-const MIN_CHART_HEIGHT = 156;
+const MIN_CHART_HEIGHT = 140;
 const MAX_PHONE_CHART_HEIGHT = 300;
 /** Height of everything except the chart, from the header to the impact panel, plus the bottom bars. */
 const PHONE_RESERVED_HEIGHT = 572;
 /** Height of the header, the legend, the bottom bars and the gaps between them. */
 const TABLET_RESERVED_HEIGHT = 208;
-const RESULT_CARD_HEIGHT = 136;
+const RESULT_CARD_HEIGHT = 144;
+const MAX_TABLET_CHART_HEIGHT_RATIO = 1.3;
 /** Height of the header, the legend and one stepper with its margins. */
 const EDITING_RESERVED_HEIGHT = 168;
 
@@ -35,11 +36,12 @@ export function computeSimulatorLayout(
     ? Math.round(fullWidth * TABLET_OUTPUT_RATIO)
     : fullWidth;
   const chartHeight = isTablet
-    ? Math.max(
-        MIN_CHART_HEIGHT,
+    ? clamp(
         safeArea.height -
           TABLET_RESERVED_HEIGHT -
           RESULT_CARD_HEIGHT * fontScale,
+        MIN_CHART_HEIGHT,
+        Math.round(outputPanelWidth * MAX_TABLET_CHART_HEIGHT_RATIO),
       )
     : Math.min(
         clamp(

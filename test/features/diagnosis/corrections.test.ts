@@ -1,5 +1,4 @@
 import {
-  findRecommendedCorrection,
   getCoaching,
   needsCorrection,
   suggestCorrections,
@@ -103,8 +102,8 @@ it.each([
   [PULL_SLICE, 'path'],
   [{faceDeg: -3, pathDeg: -3}, 'both'],
   [{faceDeg: 5, pathDeg: -2, clubId: '7i'}, 'face'],
-])('recommends the straight correction for %j', (overrides, expectedKind) => {
-  expect(
-    findRecommendedCorrection(suggestCorrections(createInputs(overrides))).kind,
-  ).toBe(expectedKind);
+])('lists the straight correction first for %j', (overrides, expectedKind) => {
+  expect(suggestCorrections(createInputs(overrides))[0].kind).toBe(
+    expectedKind,
+  );
 });

@@ -7,7 +7,7 @@ import {findClippedPoints} from '../../support/simulator';
 
 const CHART_PROPS = {
   units: 'imperial',
-  size: {width: 294, height: 156},
+  size: {width: 294, height: 140},
   notes: [],
   ghost: null,
 };

@@ -45,12 +45,18 @@ function describeOutcome(
   {miss, precision}: Diagnosis,
   units: Units,
 ): TextPart[] {
+  const carryChange =
+    precision === 'lowerBound'
+      ? null
+      : describeCarryChange(result, miss.result, units);
   return separateTextParts([
     {text: result.label},
     {text: formatFinish(result.lateralM, units)},
-    precision === 'lowerBound'
-      ? null
-      : describeCarryChange(result, miss.result, units),
+    // No-break spaces make the phrase wrap as a whole.
+    carryChange && {
+      ...carryChange,
+      text: carryChange.text.replaceAll(' ', '\u00A0'),
+    },
   ]);
 }
 

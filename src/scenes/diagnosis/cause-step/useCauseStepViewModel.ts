@@ -1,16 +1,14 @@
 import {useState} from 'react';
 import {useAppDispatch} from '@/data/redux/hooks';
 import {loadCorrection, loadShot} from '@/data/redux/session';
-import {type Diagnosis, findRecommendedCorrection} from '@/features/diagnosis';
+import type {Diagnosis} from '@/features/diagnosis';
 
 export function useCauseStepViewModel(
   {miss, corrections}: Diagnosis,
   onDone: () => void,
 ) {
   const dispatch = useAppDispatch();
-  const [selectedCorrection, setSelectedCorrection] = useState(
-    findRecommendedCorrection(corrections),
-  );
+  const [selectedCorrection, setSelectedCorrection] = useState(corrections[0]);
 
   return {
     selectedCorrection,

@@ -1,9 +1,15 @@
 import {View} from 'react-native';
 import {ChartChip} from '@/components/Chart';
 import type {Handle} from '@/components/DragSurface';
-import {type ColorName, colors, sizes} from '@/theme';
+import {
+  CAPTION_CHARACTER_WIDTH,
+  type ColorName,
+  colors,
+  sizes,
+  spacing,
+} from '@/theme';
 import type {ScreenPoint} from '@/types/geometry';
-import {CHIP_BOX_WIDTH, HALO_RADIUS, styles} from './styles';
+import {HALO_RADIUS, styles} from './styles';
 
 const CHIP_DISTANCE = HALO_RADIUS + 2;
 
@@ -13,12 +19,13 @@ type ChipSide = 'left' | 'right' | 'top';
 function getChipBox(
   {x, y}: ScreenPoint,
   preferredSide: ChipSide,
+  width: number,
   chartWidth: number,
 ) {
   const centeredTop = y - sizes.chartChip / 2;
   const boxes = {
     left: {
-      left: x - CHIP_DISTANCE - CHIP_BOX_WIDTH,
+      left: x - CHIP_DISTANCE - width,
       top: centeredTop,
       alignItems: 'flex-end',
     },
@@ -28,7 +35,7 @@ function getChipBox(
       alignItems: 'flex-start',
     },
     top: {
-      left: x - CHIP_BOX_WIDTH / 2,
+      left: x - width / 2,
       top: y - CHIP_DISTANCE - sizes.chartChip,
       alignItems: 'center',
     },
@@ -36,8 +43,9 @@ function getChipBox(
 
   const box = boxes[preferredSide];
   const isClipped =
-    box.top < 0 || box.left < 0 || box.left + CHIP_BOX_WIDTH > chartWidth;
-  return isClipped ? boxes[x > chartWidth / 2 ? 'left' : 'right'] : box;
+    box.top < 0 || box.left < 0 || box.left + width > chartWidth;
+  const innerBox = x > chartWidth / 2 ? boxes.left : boxes.right;
+  return {...(isClipped ? innerBox : box), width};
 }
 
 interface HandleMarkerProps {
@@ -57,6 +65,8 @@ export function HandleMarker({
   chipSide,
   chartWidth,
 }: HandleMarkerProps) {
+  const chipWidth =
+    text.length * CAPTION_CHARACTER_WIDTH + 2 * (spacing.sm + sizes.border);
   const circleStyle = {
     backgroundColor: colors[color],
     left: handle.x,
@@ -65,7 +75,11 @@ export function HandleMarker({
 
   return (
     <>
-      <View style={[styles.chipBox, getChipBox(handle, chipSide, chartWidth)]}>
+      <View
+        style={[
+          styles.chipBox,
+          getChipBox(handle, chipSide, chipWidth, chartWidth),
+        ]}>
         <ChartChip text={text} />
       </View>
       <View style={[styles.halo, isActive && styles.activeHalo, circleStyle]} />

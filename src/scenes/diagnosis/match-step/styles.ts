@@ -2,7 +2,6 @@ import {StyleSheet} from 'react-native';
 import {colors, spacing} from '@/theme';
 
 export const HALO_RADIUS = 17;
-export const CHIP_BOX_WIDTH = 120;
 const KNOB_RADIUS = 10;
 
 function createCircleStyle(radius: number) {
@@ -27,5 +26,5 @@ export const styles = StyleSheet.create({
     borderColor: colors.background,
     borderWidth: 2,
   },
-  chipBox: {position: 'absolute', width: CHIP_BOX_WIDTH},
+  chipBox: {position: 'absolute'},
 });

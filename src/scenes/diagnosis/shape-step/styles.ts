@@ -14,6 +14,7 @@ export const styles = StyleSheet.create({
     borderRadius: radii.row,
     flexGrow: 1,
     paddingBottom: spacing.sm,
+    paddingHorizontal: 2,
     paddingTop: 10,
   },
   label: {marginTop: 6, textAlign: 'center'},

@@ -23,7 +23,7 @@ export const styles = StyleSheet.create({
   },
   lines: {flex: 1},
   titleLine: {alignItems: 'center', flexDirection: 'row', gap: spacing.sm},
-  name: {flex: 1},
+  name: {flex: 1, minWidth: 0},
   line: {
     alignItems: 'center',
     columnGap: spacing.sm,

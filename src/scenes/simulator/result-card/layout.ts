@@ -34,7 +34,7 @@ export function getResultCardLayout(textWidth: number): ResultCardLayout {
 /** Minimum column widths, so that the columns keep their position while values change. */
 export const STAT_WIDTHS = {
   carry: 68,
-  offline: 58,
+  offline: 66,
   apex: 38,
   descent: 42,
   start: 46,

@@ -10,7 +10,7 @@ const CHIP_PITCH = sizes.chartChip + spacing.xs;
 const CHIP_PAIR_WIDTH = 2 * CHIP_WIDTH + spacing.xs;
 /** The smallest arcs that contain the carry and descent chips side by side, and stacked. */
 const MIN_ARC_FOR_ROW: Size = {width: 250, height: 70};
-const MIN_ARC_FOR_COLUMN: Size = {width: 160, height: 90};
+const MIN_ARC_FOR_COLUMN: Size = {width: 160, height: 80};
 
 /** Absolute positions for the chips, chosen so that none covers the flight or another chip. */
 export function computeChipLayout(

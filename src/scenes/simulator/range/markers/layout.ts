@@ -1,3 +1,4 @@
+import {CAPTION_CHARACTER_WIDTH} from '@/theme';
 import type {ScreenPoint} from '@/types/geometry';
 import type {FlightPoint, Shot} from '@/types/shot';
 import {
@@ -16,7 +17,6 @@ interface MarkerLabel extends ScreenPoint {
 }
 
 export const LABEL_HEIGHT = 15;
-const CHARACTER_WIDTH = 6;
 const LABEL_PADDING = 9;
 const LABEL_GAP = 2;
 /** The radius of the landing dot. */
@@ -47,7 +47,7 @@ function getVisibleCandidates(
   widthFractions: number[],
   camera: RangeCamera,
 ): MarkerLabel[] {
-  const width = marker.label.length * CHARACTER_WIDTH + LABEL_PADDING;
+  const width = marker.label.length * CAPTION_CHARACTER_WIDTH + LABEL_PADDING;
   const {size} = camera;
 
   return widthFractions
