@@ -48,7 +48,10 @@ const createPlatformProject = platform => ({
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-  testPathIgnorePatterns: LOGIC_DIRECTORIES,
+  testPathIgnorePatterns: [
+    ...LOGIC_DIRECTORIES,
+    ...(platform === 'android' ? [] : ['\\.android\\.test']),
+  ],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   moduleNameMapper: {

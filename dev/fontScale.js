@@ -19,8 +19,8 @@ export function applyFontScale() {
     'beforeend',
     `<style>
       body { text-size-adjust: ${maxFontScales.content * 100}% }
-      [role=toolbar], [role=tablist], [data-testid$=stepper] div[dir] { text-size-adjust: ${maxFontScales.pinned * 100}% }
-      [role=img], [data-testid=chart-panel], [data-testid=share-card], body div[dir][aria-hidden] { text-size-adjust: 100% }
+      [role=toolbar], [role=tablist], [data-testid=chart-panel], [data-testid$=stepper] div[dir] { text-size-adjust: ${maxFontScales.pinned * 100}% }
+      [role=img], [data-testid=share-card], body div[dir][style*=MaterialDesignIcons] { text-size-adjust: 100% }
     </style>`,
   );
 }

@@ -19,7 +19,7 @@ const SHOTS = {
       'Face angle': -20,
     },
   },
-  dribble: {values: {Loft: 2, 'Attack angle': -10, 'Ball speed': 40}},
+  'minimum-launch': {values: {Loft: 2, 'Attack angle': -10, 'Ball speed': 40}},
   'left-metric': {
     storage: LEFT_METRIC,
     values: {'Face angle': 3, 'Ball speed': 95},

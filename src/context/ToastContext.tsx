@@ -6,8 +6,8 @@ import {
   useEffect,
   useState,
 } from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {Toast, type ToastContent} from '@/components/Toast';
+import {announceText} from '@/utils/accessibility';
 
 const DURATIONS_MS: Record<ToastContent['kind'], number> = {
   success: 2500,
@@ -22,7 +22,7 @@ export function ToastProvider({children}: PropsWithChildren) {
 
   useEffect(() => {
     if (toast) {
-      AccessibilityInfo.announceForAccessibility(toast.message);
+      announceText(toast.message);
       const timeout = setTimeout(
         () => setToast(null),
         DURATIONS_MS[toast.kind],

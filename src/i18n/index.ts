@@ -9,7 +9,7 @@ type StringPaths<Tree> = {
     : `${Key}.${StringPaths<Tree[Key]>}`;
 }[keyof Tree & string];
 
-export type TranslationKey = StringPaths<typeof en>;
+type TranslationKey = StringPaths<typeof en>;
 
 const i18n = new I18n({en});
 

@@ -30,6 +30,6 @@ export type TextVariant = keyof typeof typography;
 export const maxFontScales = {
   /** Text in scrolling content. */
   content: 1.5,
-  /** Text in the pinned bars and on charts, whose height is fixed. */
+  /** Text in the pinned bars and the legend, whose height is fixed. */
   pinned: 1.15,
 } as const;

@@ -20,7 +20,8 @@ export function roundDistance(distanceM: number, units: Units): number {
   return roundToStep(distanceM / DISTANCE_UNITS[units].sizeM, 1);
 }
 
-function formatMagnitude(value: number): string {
+/** "12,000" */
+export function formatMagnitude(value: number): string {
   return String(Math.abs(roundToStep(value, 1))).replace(
     THOUSANDS_BOUNDARY,
     ',',
@@ -43,11 +44,6 @@ export function appendSide(text: string, signedValue: number): string {
     return text;
   }
   return `${text} ${translate(signedValue > 0 ? 'units.right' : 'units.left')}`;
-}
-
-/** "−20", "12,000" */
-export function formatInteger(value: number): string {
-  return `${value < 0 ? MINUS_SIGN : ''}${formatMagnitude(value)}`;
 }
 
 /** "218 yd" */
@@ -94,7 +90,7 @@ export function formatSpeed(speedMph: number): string {
 }
 
 /** "2,600 rpm" */
-export function formatSpin(spinRpm: number): string {
+function formatSpin(spinRpm: number): string {
   return `${formatMagnitude(spinRpm)} ${translate('units.rpm')}`;
 }
 

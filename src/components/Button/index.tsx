@@ -1,5 +1,5 @@
 import {LinearGradient} from 'expo-linear-gradient';
-import type {StyleProp, ViewStyle} from 'react-native';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {colors} from '@/theme';
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
@@ -27,17 +27,17 @@ export function Button({
   style,
 }: ButtonProps) {
   return (
-    <Touchable onPress={onPress} style={style}>
+    <Touchable onPress={onPress} style={[styles.button, style]}>
       <LinearGradient
         colors={GRADIENTS[variant]}
         start={{x: 0, y: 0}}
         end={{x: 1, y: 1}}
-        style={styles.background}>
-        {icon && <Icon name={icon} size={18} />}
-        <Text variant="subheading" style={styles.label}>
-          {label}
-        </Text>
-      </LinearGradient>
+        style={StyleSheet.absoluteFill}
+      />
+      {icon && <Icon name={icon} size={18} />}
+      <Text variant="subheading" style={styles.label}>
+        {label}
+      </Text>
     </Touchable>
   );
 }

@@ -2,11 +2,10 @@ import {StyleSheet} from 'react-native';
 import {radii, sizes, spacing} from '@/theme';
 
 export const styles = StyleSheet.create({
-  background: {
+  button: {
     alignItems: 'center',
     borderRadius: radii.control,
     flexDirection: 'row',
-    flexGrow: 1,
     gap: 6,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

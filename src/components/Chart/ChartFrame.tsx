@@ -7,6 +7,7 @@ import {styles} from './styles';
 interface ChartFrameProps extends PropsWithChildren {
   size: Size;
   description: string;
+  /** Spoken after description. */
   notes?: string[];
 }
 
@@ -21,7 +22,7 @@ export function ChartFrame({
     <View
       accessible
       role="img"
-      aria-label={[description, ...notes].join(' ')}
+      aria-label={[description, ...notes.map(note => `${note}.`)].join(' ')}
       style={[styles.frame, size]}>
       <MaxFontScaleContext value={1}>{children}</MaxFontScaleContext>
     </View>

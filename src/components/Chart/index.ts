@@ -1,4 +1,4 @@
-export {AxisLabels, type AxisTick} from './AxisLabels';
+export {AxisLabels} from './AxisLabels';
 export {ChartChip, NoteChips} from './ChartChip';
 export {ChartFrame} from './ChartFrame';
 export {ChartLayer} from './ChartLayer';

@@ -5,7 +5,7 @@ import type {LengthUnit} from '@/constants/units';
 const TICK_STEPS = [0.5, 1, 2, 5, 10, 20, 25, 50, 100];
 const MAX_TICK_STEP = 200;
 
-export interface Tick {
+interface Tick {
   /** In the displayed unit. */
   value: number;
   valueM: number;

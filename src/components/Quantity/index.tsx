@@ -6,18 +6,28 @@ import {styles} from './styles';
 
 const Suffix = memo(NativeText);
 
-export interface QuantityProps {
+interface QuantityProps {
+  /** For screen readers. */
+  name: string;
   /** A formatted quantity such as "8 yd R"; the text after the number is drawn smaller. */
   value: string;
   variant: TextVariant;
 }
 
-export function Quantity({value, variant}: QuantityProps) {
+export const Quantity = memo(function QuantityView({
+  name,
+  value,
+  variant,
+}: QuantityProps) {
   const [number = ''] = value.split(' ');
   return (
-    <Text variant={variant} numberOfLines={1}>
+    <Text
+      accessible
+      aria-label={`${name}: ${value}`}
+      variant={variant}
+      numberOfLines={1}>
       {number}
       <Suffix style={styles.suffix}>{value.slice(number.length)}</Suffix>
     </Text>
   );
-}
+});

@@ -8,7 +8,13 @@ import {useFrameThrottle} from '@/utils/useFrameThrottle';
 import {useActiveField} from '../ActiveField';
 import {styles} from './styles';
 
-const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+// An unhandled activation would become a tap on the middle of the track.
+const ACCESSIBILITY_ACTIONS = [
+  {name: 'increment'},
+  {name: 'decrement'},
+  {name: 'activate'},
+];
+const ignoreActivation = () => {};
 
 interface SliderProps {
   label: string;
@@ -74,9 +80,14 @@ export function Slider({
   }
 
   function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent) {
-    commitStepIndex(
-      getStepIndex(value) + (nativeEvent.actionName === 'increment' ? 1 : -1),
-    );
+    if (activeField) {
+      // No step follows, since value does not yet include the typed text.
+      activeField.finishEditing();
+    } else if (nativeEvent.actionName !== 'activate') {
+      commitStepIndex(
+        getStepIndex(value) + (nativeEvent.actionName === 'increment' ? 1 : -1),
+      );
+    }
   }
 
   // The container is the accessibility element: the native slider would announce a percentage.
@@ -88,10 +99,12 @@ export function Slider({
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
+      onAccessibilityTap={ignoreActivation}
       style={styles.container}>
       {isCentered && <View style={styles.centerMark} />}
       <NativeSlider
         aria-hidden
+        importantForAccessibility="no-hide-descendants"
         tapToSeek
         step={1}
         minimumValue={0}

@@ -2,6 +2,7 @@ import {Platform, Pressable, TextInput, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {translate} from '@/i18n';
 import {colors, maxFontScales} from '@/theme';
+import {useIsScreenReaderEnabled} from '@/utils/accessibility';
 import {Text} from '../Text';
 import {StepButton} from './StepButton';
 import {styles} from './styles';
@@ -18,8 +19,9 @@ const SIGNED_KEYBOARD_TYPE =
 /** A numeric field between a decrease and an increase button. */
 export function Stepper(props: StepperProps) {
   const {label, value, range, caption, captionColor, formatValue} = props;
-  const {limitsHint, shakeStyle, showRejection} = useRejectionFeedback(range);
+  const {limitsHint, shakeStyle, showRejection} = useRejectionFeedback(props);
   const state = useStepperState(props, showRejection);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const valueText = formatValue(value);
   const visibleCaption = limitsHint ?? caption;
 
@@ -41,7 +43,9 @@ export function Stepper(props: StepperProps) {
         onPress={() => state.textInputRef.current?.focus()}
         style={[
           styles.fieldContainer,
-          !state.isEditing && styles.idleFieldContainer,
+          !state.isEditing &&
+            !isScreenReaderEnabled &&
+            styles.idleFieldContainer,
         ]}>
         <TextInput
           ref={state.textInputRef}

@@ -8,14 +8,18 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     minHeight: sizes.touchTarget,
   },
-  editing: {boxShadow: `0 0 0 1px ${colors.tracer}`},
+  editing: {
+    outlineColor: colors.tracer,
+    outlineStyle: 'solid',
+    outlineWidth: sizes.border,
+  },
   button: {
     alignItems: 'center',
     justifyContent: 'center',
     width: sizes.touchTarget,
   },
   fieldContainer: {flex: 1, flexDirection: 'row'},
-  // On Android, a centered TextInput would consume a scroll that starts on it.
+  // On Android, a centered TextInput would consume a scroll that starts on it. This also blocks TalkBack's explore-by-touch.
   idleFieldContainer:
     Platform.OS === 'android' ? {pointerEvents: 'box-only'} : {},
   field: {

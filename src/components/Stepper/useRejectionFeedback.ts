@@ -1,5 +1,4 @@
 import {useCallback, useEffect, useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import {
   useAnimatedStyle,
   useSharedValue,
@@ -7,15 +6,17 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import {translate} from '@/i18n';
-import type {NumericRange} from '@/types/numericRange';
-import {formatInteger} from '@/utils/format';
+import {announceText} from '@/utils/accessibility';
+import {useLatestRef} from '@/utils/useLatestRef';
+import type {StepperProps} from './types';
 
 const SHAKE_OFFSETS = [-7, 7, -4, 4, 0];
 const SHAKE_STEP_DURATION_MS = 55;
 const HINT_DURATION_MS = 2500;
 
 /** The response to an invalid or out-of-range value: a shake, and the limits shown briefly and announced. */
-export function useRejectionFeedback({min, max}: NumericRange) {
+export function useRejectionFeedback(props: StepperProps) {
+  const propsRef = useLatestRef(props);
   const [hint, setHint] = useState<{limits: string} | null>(null);
   const offsetX = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({
@@ -30,14 +31,13 @@ export function useRejectionFeedback({min, max}: NumericRange) {
   }, [hint]);
 
   const showRejection = useCallback(() => {
+    const {range, formatValue} = propsRef.current;
     const limits = translate('common.stepper.limits', {
-      min: formatInteger(min),
-      max: formatInteger(max),
+      min: formatValue(range.min),
+      max: formatValue(range.max),
     });
     setHint({limits});
-    AccessibilityInfo.announceForAccessibility(
-      translate('common.stepper.rejected', {limits}),
-    );
+    announceText(translate('common.stepper.rejected', {limits}));
     offsetX.set(
       withSequence(
         ...SHAKE_OFFSETS.map(offset =>
@@ -45,7 +45,7 @@ export function useRejectionFeedback({min, max}: NumericRange) {
         ),
       ),
     );
-  }, [min, max, offsetX]);
+  }, [propsRef, offsetX]);
 
   return {limitsHint: hint?.limits, shakeStyle, showRejection};
 }

@@ -1,5 +1,6 @@
 import {useCallback, useRef, useState} from 'react';
 import type {TextInput, View} from 'react-native';
+import {announceText} from '@/utils/accessibility';
 import {snapToRange} from '@/utils/math';
 import {useLatestRef} from '@/utils/useLatestRef';
 import {useActiveFieldRegistration} from '../ActiveField';
@@ -68,6 +69,9 @@ export function useStepperState(props: StepperProps, onReject: () => void) {
         changeValue(valueRef.current + direction * propsRef.current.range.step),
       [changeValue, propsRef, valueRef],
     ),
-    onStepEnd: useCallback(() => propsRef.current.onCommit?.(), [propsRef]),
+    onStepEnd: useCallback(() => {
+      announceText(propsRef.current.formatValue(valueRef.current));
+      propsRef.current.onCommit?.();
+    }, [propsRef, valueRef]),
   };
 }

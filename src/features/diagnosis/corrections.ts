@@ -67,7 +67,7 @@ function isStraight({inputs}: Correction): boolean {
 }
 
 /**
- * Straight flights come first, since the others compensate one fault with another.
+ * A straight flight comes first, since a curved one compensates one fault with another.
  * Omits a correction that needs one itself, or that repeats missInputs or another correction.
  */
 export function suggestCorrections(missInputs: ShotInputs): Correction[] {
@@ -93,8 +93,11 @@ export function suggestCorrections(missInputs: ShotInputs): Correction[] {
       !earlierInputs.some(inputs => haveEqualAngles(inputs, candidate.inputs))
     );
   });
-  return [
-    ...corrections.filter(isStraight),
-    ...corrections.filter(correction => !isStraight(correction)),
-  ];
+  const recommended = corrections.find(isStraight);
+  return recommended
+    ? [
+        recommended,
+        ...corrections.filter(correction => correction !== recommended),
+      ]
+    : corrections;
 }

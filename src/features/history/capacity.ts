@@ -1,9 +1,9 @@
 import {MAX_SAVED_SHOT_COUNT} from '@/constants/history';
 import {translate} from '@/i18n';
-import {formatInteger} from '@/utils/format';
+import {formatMagnitude} from '@/utils/format';
 
 export function getHistoryFullMessage(): string {
   return translate('history.full', {
-    limit: formatInteger(MAX_SAVED_SHOT_COUNT),
+    limit: formatMagnitude(MAX_SAVED_SHOT_COUNT),
   });
 }

@@ -1,6 +1,2 @@
 export {getHistoryFullMessage} from './capacity';
-export {
-  createSavedShot,
-  getDefaultShotName,
-  renameSavedShot,
-} from './savedShot';
+export {createSavedShot, renameSavedShot} from './savedShot';

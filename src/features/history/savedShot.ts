@@ -1,23 +1,14 @@
 import {v4 as createUuid} from 'uuid';
 import {MAX_SHOT_NAME_LENGTH} from '@/constants/history';
-import {translate} from '@/i18n';
 import type {SavedShot} from '@/types/savedShot';
 import type {Shot, ShotInputs} from '@/types/shot';
-import {getShotLabel} from '../shot';
-
-/** "Driver Pull-Fade" */
-export function getDefaultShotName(inputs: ShotInputs): string {
-  return translate('history.defaultName', {
-    club: translate(`clubs.${inputs.clubId}`),
-    label: getShotLabel(inputs),
-  });
-}
+import {describeClubAndLabel} from '../shot';
 
 /** The result always satisfies the storage schema; a record that did not would be dropped at the next launch. */
 function normalizeName(typedName: string, inputs: ShotInputs): string {
   return (
     typedName.trim().slice(0, MAX_SHOT_NAME_LENGTH) ||
-    getDefaultShotName(inputs)
+    describeClubAndLabel(inputs)
   );
 }
 

@@ -6,14 +6,8 @@ import {describeAngle, describeSide} from './directions';
 import {getLateralSign} from './handedness';
 import {classifyCurve} from './label';
 
-interface Cause {
-  /** "Face 3.0° open to path → fades right" */
-  faceToPath: string;
-  /** "Face 3.0° open and path square to the target" */
-  toTarget: TextPart[];
-}
-
-function describeFaceToPath(inputs: ShotInputs): string {
+/** "Face 3.0° open to path → fades right" */
+export function describeFaceToPath(inputs: ShotInputs): string {
   const faceToPathDeg = inputs.faceDeg - inputs.pathDeg;
   if (faceToPathDeg === 0) {
     return translate('shot.cause.squareToPath');
@@ -25,19 +19,16 @@ function describeFaceToPath(inputs: ShotInputs): string {
   });
 }
 
-export function describeCause(inputs: ShotInputs): Cause {
-  return {
-    faceToPath: describeFaceToPath(inputs),
-    toTarget: parseTextParts(
-      translate('shot.cause.toTarget', {
-        face: describeAngle('faceDeg', inputs.faceDeg),
-        path: describeAngle('pathDeg', inputs.pathDeg),
-      }),
-    ),
-  };
+/** "Face 3.0° open and path square to the target" */
+export function describeToTarget({faceDeg, pathDeg}: ShotInputs): TextPart[] {
+  return parseTextParts(
+    translate('shot.cause.toTarget', {
+      face: describeAngle('faceDeg', faceDeg),
+      path: describeAngle('pathDeg', pathDeg),
+    }),
+  );
 }
 
 export function getCauseText(inputs: ShotInputs): string {
-  const {faceToPath, toTarget} = describeCause(inputs);
-  return `${faceToPath}\n${joinTextParts(toTarget)}`;
+  return `${describeFaceToPath(inputs)}\n${joinTextParts(describeToTarget(inputs))}`;
 }

@@ -1,4 +1,4 @@
-export {describeCause} from './cause';
+export {describeFaceToPath, describeToTarget} from './cause';
 export {createClubInputs} from './clubInputs';
 export {describeCarryChange, describeDifference} from './comparison';
 export {
@@ -23,6 +23,7 @@ export {getLateralSign} from './handedness';
 export {
   classifyCurve,
   classifyStart,
+  describeClubAndLabel,
   getShotLabel,
   MAX_MILD_CURVE_DEG,
 } from './label';

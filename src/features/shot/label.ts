@@ -44,3 +44,11 @@ export function getShotLabel(inputs: ShotInputs): string {
     ? curve
     : translate('shot.combinedLabel', {start, curve});
 }
+
+/** "Driver Pull-Fade" */
+export function describeClubAndLabel(inputs: ShotInputs): string {
+  return translate('shot.clubAndLabel', {
+    club: translate(`clubs.${inputs.clubId}`),
+    label: getShotLabel(inputs),
+  });
+}

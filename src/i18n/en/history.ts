@@ -1,6 +1,5 @@
 export const history = {
   title: 'History',
-  defaultName: '{{club}} {{label}}',
   summary: '{{club}} · {{label}}',
   date: {today: 'Today, {{time}}', yesterday: 'Yesterday'},
   rename: 'Rename',

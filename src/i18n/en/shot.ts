@@ -2,6 +2,7 @@ export const shot = {
   start: {pull: 'Pull', straight: 'Straight', push: 'Push'},
   curve: {hook: 'Hook', draw: 'Draw', fade: 'Fade', slice: 'Slice'},
   combinedLabel: '{{start}}-{{curve}}',
+  clubAndLabel: '{{club}} {{label}}',
   side: {left: 'left', right: 'right'},
   direction: {
     faceDeg: {positive: 'open', zero: 'square', negative: 'closed'},

@@ -1,6 +1,7 @@
 export const simulator = {
   title: 'Simulator',
   view: {top: 'Top-down', side: 'Side', '3d': '3D'},
+  announcement: '{{label}}, carrying {{carry}} and finishing {{finish}}.',
   note: {
     lowLaunch: 'Very low launch',
     computeFailed: 'Could not compute this shot',

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {translate} from '@/i18n';
 import {styles} from './styles';
+import {useHardwareBack} from './useHardwareBack';
 
 interface StepFooterProps {
   nextLabel: string;
@@ -10,6 +11,8 @@ interface StepFooterProps {
 }
 
 export function StepFooter({nextLabel, onBack, onNext}: StepFooterProps) {
+  useHardwareBack(onBack);
+
   return (
     <View style={styles.footer}>
       <Button

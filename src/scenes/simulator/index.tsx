@@ -9,6 +9,7 @@ import {SimulatorHeader} from './header';
 import {ImpactPanel} from './impact-panel';
 import {LaunchPanel} from './launch-panel';
 import {CurrentResultCard} from './result-card';
+import {ResultAnnouncer} from './ResultAnnouncer';
 import {ShareCard} from './share-card';
 import {styles} from './styles';
 import {useSimulatorViewModel} from './useSimulatorViewModel';
@@ -62,6 +63,7 @@ export function SimulatorScene() {
             </View>
           </FormScrollView>
         </View>
+        <ResultAnnouncer />
         <ToastHost />
         <ActionBar
           isSharing={shareFlow.isSharing}

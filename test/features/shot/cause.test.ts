@@ -1,4 +1,4 @@
-import {describeCause} from '@/features/shot';
+import {describeFaceToPath, describeToTarget} from '@/features/shot';
 import {createInputs, createShot} from '../../support/shots';
 
 it.each([
@@ -10,13 +10,11 @@ it.each([
   [{faceDeg: -8}, 'Face 8.0° closed to path → hooks left'],
   [{faceDeg: 3, handedness: 'left'}, 'Face 3.0° open to path → fades left'],
 ])('describes %j as "%s"', (overrides, expectedText) => {
-  expect(describeCause(createInputs(overrides)).faceToPath).toBe(expectedText);
+  expect(describeFaceToPath(createInputs(overrides))).toBe(expectedText);
 });
 
 it('assigns the face and path tones in the second line', () => {
-  expect(
-    describeCause(createInputs({faceDeg: -1.5, pathDeg: -4})).toTarget,
-  ).toEqual([
+  expect(describeToTarget(createInputs({faceDeg: -1.5, pathDeg: -4}))).toEqual([
     {text: 'Face 1.5° closed', tone: 'face'},
     {text: ' and '},
     {text: 'path 4.0° out-to-in', tone: 'path'},

@@ -33,11 +33,11 @@ it.each([
   },
 );
 
-it('describes the top-down chart in one sentence', () => {
+it('describes the top-down chart for screen readers', () => {
   render(<TopDownChart {...CHART_PROPS} shot={createShot({faceDeg: 3})} />);
 
   expect(screen.getByRole('img')).toHaveAccessibleName(
-    'Top-down view: Push-Fade, carrying 264 yd and finishing 40 yd right of the target line.',
+    'Top-down view: Push-Fade, carrying 264 yd and finishing 40 yd right of the target line. Curve 29 yd R.',
   );
 });
 

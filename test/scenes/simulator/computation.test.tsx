@@ -46,13 +46,20 @@ it('integrates once for several slider events in one frame', async () => {
   expect(countFullResolutionFlights()).toBe(1);
 });
 
-it('keeps the last valid result and shows a note when a result is not finite', async () => {
+it('shows a note when a result is not finite', async () => {
+  await renderApp();
+
+  enterNonFiniteShot();
+
+  expect(screen.getByText('Could not compute this shot')).toBeOnTheScreen();
+});
+
+it('keeps the last valid result when a result is not finite', async () => {
   await renderApp();
   enterValue('Face angle', '3');
 
   enterNonFiniteShot();
 
-  expect(screen.getByText('Could not compute this shot')).toBeOnTheScreen();
   expect(getShotLabel()).toHaveTextContent('Push-Fade');
 });
 

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {getControl, pressControls, saveShot} from '../../support/navigation';
 import {advanceTime, renderApp} from '../../support/renderApp';
 import {typeDraft} from '../../support/simulator';
@@ -53,8 +53,12 @@ it('saves once for a double tap', async () => {
   const {services} = await renderApp();
   await pressControls('Save');
 
-  fireEvent.press(getControl('Save'));
-  fireEvent.press(getControl('Save'));
+  const confirmButton = getControl('Save');
+  // One act defers the render that closes the dialog until after both presses.
+  act(() => {
+    fireEvent.press(confirmButton);
+    fireEvent.press(confirmButton);
+  });
   await advanceTime(100);
 
   expect(getStoredNames(services.storage)).toHaveLength(1);

@@ -17,6 +17,10 @@ export function selectCurrentShot({session}: RootState): Shot {
   return getShot(session.validInputs);
 }
 
+export function selectCommittedShot({session}: RootState): Shot {
+  return getShot(session.committedInputs);
+}
+
 /** The visible ghost: null while the ghost is off and before the first commit. */
 export function selectGhostShot({session}: RootState): Shot | null {
   return session.isGhostOn && session.ghostInputs

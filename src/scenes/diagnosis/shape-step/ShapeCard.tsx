@@ -19,7 +19,7 @@ export function ShapeCard({
   onPress,
 }: ShapeCardProps) {
   return (
-    <Touchable onPress={onPress} style={styles.cell}>
+    <Touchable aria-selected={isSelected} onPress={onPress} style={styles.cell}>
       <Panel isOnSheet isSelected={isSelected} style={styles.card}>
         <ShotThumbnail inputs={shape.inputs} size={thumbnailSize} />
         <Text variant="control" style={styles.label}>

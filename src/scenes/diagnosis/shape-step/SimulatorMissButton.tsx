@@ -3,7 +3,7 @@ import {Icon} from '@/components/Icon';
 import {ShotThumbnail} from '@/components/ShotThumbnail';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
-import {getDefaultShotName} from '@/features/history';
+import {describeClubAndLabel} from '@/features/shot';
 import {translate} from '@/i18n';
 import type {Units} from '@/types/settings';
 import type {Shot} from '@/types/shot';
@@ -30,7 +30,7 @@ export function SimulatorMissButton({
         </Text>
         <Text variant="caption" color="textMuted">
           {translate('diagnosis.shape.shortcutDetails', {
-            name: getDefaultShotName(miss.inputs),
+            name: describeClubAndLabel(miss.inputs),
             finish: formatFinish(miss.result.lateralM, units),
           })}
         </Text>

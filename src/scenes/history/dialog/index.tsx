@@ -1,7 +1,7 @@
 import {Dialog} from '@/components/Dialog';
 import {NameDialog} from '@/components/NameDialog';
 import {Text} from '@/components/Text';
-import {getDefaultShotName} from '@/features/history';
+import {describeClubAndLabel} from '@/features/shot';
 import {translate} from '@/i18n';
 import type {DialogRequest} from '../types';
 import {useDialogViewModel} from './useDialogViewModel';
@@ -21,7 +21,7 @@ export function HistoryDialog({request, onClose}: HistoryDialogProps) {
         <NameDialog
           title={translate('history.renameDialog.title')}
           initialName={getInitialName(request.shot)}
-          defaultName={getDefaultShotName(request.shot.inputs)}
+          defaultName={describeClubAndLabel(request.shot.inputs)}
           onSubmit={typedName => onRename(request.shot, typedName)}
           onCancel={onClose}
         />

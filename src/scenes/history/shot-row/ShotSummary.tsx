@@ -32,7 +32,11 @@ export function ShotSummary({
           <Text variant="subheading" style={styles.name}>
             {name}
           </Text>
-          <Quantity variant="title" value={formatDistance(carryM, units)} />
+          <Quantity
+            name={translate('shot.stats.carry')}
+            variant="title"
+            value={formatDistance(carryM, units)}
+          />
         </View>
         <View style={styles.line}>
           <Text variant="footnote">

@@ -1,14 +1,21 @@
-import {memo} from 'react';
 import {IconButton} from '@/components/IconButton';
 import {useAppDispatch, useAppSelector} from '@/data/redux/hooks';
-import {selectIsGhostPinned, toggleGhostPin} from '@/data/redux/session';
+import {
+  selectGhostShot,
+  selectIsGhostPinned,
+  toggleGhostPin,
+} from '@/data/redux/session';
 import {translate} from '@/i18n';
 import {styles} from './styles';
 
-export const PinButton = memo(function PinButtonView() {
+export function PinButton() {
   const dispatch = useAppDispatch();
+  const hasGhost = useAppSelector(state => selectGhostShot(state) !== null);
   const isPinned = useAppSelector(selectIsGhostPinned);
 
+  if (!hasGhost) {
+    return null;
+  }
   return (
     <IconButton
       icon={isPinned ? 'pin' : 'pin-outline'}
@@ -20,4 +27,4 @@ export const PinButton = memo(function PinButtonView() {
       style={styles.pinButton}
     />
   );
-});
+}

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {Panel} from '@/components/Panel';
 import {MaxFontScaleContext} from '@/components/Text';
-import {translate} from '@/i18n';
+import {maxFontScales} from '@/theme';
 import type {Size} from '@/types/geometry';
 import {GhostLegend} from '../ghost-legend';
 import {RangeView} from '../range';
@@ -17,31 +17,35 @@ interface ChartPanelProps {
   size: Size;
 }
 
-export function ChartPanel({size}: ChartPanelProps) {
-  const {view, shot, ghost, units, notes, isGhostOn} = useChartPanelViewModel();
+function CurrentChart({size}: ChartPanelProps) {
+  const {view, shot, ghost, units, notes} = useChartPanelViewModel();
   const Chart = CHARTS[view];
-
   return (
-    <MaxFontScaleContext value={1}>
+    <Chart shot={shot} ghost={ghost} units={units} notes={notes} size={size} />
+  );
+}
+
+function CurrentLegend() {
+  const {shot, ghost, units, legendPlaceholder} = useChartPanelViewModel();
+  return (
+    <GhostLegend
+      shot={shot}
+      ghost={ghost}
+      units={units}
+      placeholder={legendPlaceholder}
+    />
+  );
+}
+
+export function ChartPanel({size}: ChartPanelProps) {
+  return (
+    <MaxFontScaleContext value={maxFontScales.pinned}>
       <Panel testID="chart-panel">
-        <Chart
-          shot={shot}
-          ghost={ghost}
-          units={units}
-          notes={notes}
-          size={size}
-        />
+        <CurrentChart size={size} />
         <View style={styles.legend}>
-          <GhostLegend
-            shot={shot}
-            ghost={ghost}
-            units={units}
-            placeholder={translate(
-              isGhostOn ? 'simulator.legend.empty' : 'simulator.legend.off',
-            )}
-          />
+          <CurrentLegend />
         </View>
-        {ghost && <PinButton />}
+        <PinButton />
       </Panel>
     </MaxFontScaleContext>
   );

@@ -2,8 +2,7 @@ import {View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {RichText} from '@/components/RichText';
 import {Text} from '@/components/Text';
-import {getDefaultShotName} from '@/features/history';
-import {describeDifference} from '@/features/shot';
+import {describeDifference, describeClubAndLabel} from '@/features/shot';
 import {translate} from '@/i18n';
 import {colors} from '@/theme';
 import type {Units} from '@/types/settings';
@@ -36,7 +35,7 @@ function describeGhost(ghost: Shot, shot: Shot): string {
   const label =
     ghost.inputs.clubId === shot.inputs.clubId
       ? ghost.result.label
-      : getDefaultShotName(ghost.inputs);
+      : describeClubAndLabel(ghost.inputs);
   return translate('simulator.legend.ghost', {label});
 }
 

@@ -1,59 +1,49 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Panel} from '@/components/Panel';
-import {RichText} from '@/components/RichText';
-import {Stat} from '@/components/Stat';
-import {Text} from '@/components/Text';
-import {describeCause} from '@/features/shot';
 import {translate} from '@/i18n';
 import {type TextVariant, typography} from '@/theme';
-import type {Units} from '@/types/settings';
-import type {Shot} from '@/types/shot';
-import {
-  formatDirection,
-  formatDistance,
-  formatHeight,
-  formatOffset,
-  formatSideSpin,
-  formatWholeAngle,
-} from '@/utils/format';
+import {Stat} from '../Stat';
 import {getResultCardLayout, STAT_WIDTHS, type StatName} from './layout';
+import {type DisplayedResult, ResultContext} from './ResultContext';
 import {styles} from './styles';
+import {FaceToPathText, LabelText, StatText, ToTargetText} from './texts';
 
-interface ResultCardProps {
-  shot: Shot;
-  units: Units;
+const HEADLINE_STATS: StatName[] = ['carry', 'offline'];
+const DETAIL_STATS: StatName[] = [
+  'apex',
+  'descent',
+  'start',
+  'spinAxis',
+  'sideSpin',
+];
+
+interface CardFrameProps {
   /** The card's width divided by fontScale. */
   textWidth: number;
   fontScale: number;
 }
 
-export function ResultCard({
-  shot: {inputs, result},
-  units,
+const CardFrame = memo(function CardFrameView({
   textWidth,
   fontScale,
-}: ResultCardProps) {
+}: CardFrameProps) {
   const layout = getResultCardLayout(textWidth);
-  const cause = describeCause(inputs);
 
-  const renderStat = (
-    name: StatName,
-    value: string,
-    variant = layout.statVariant,
-  ) => (
+  const renderStat = (name: StatName, variant: TextVariant) => (
     <Stat
+      key={name}
       name={translate(`shot.stats.${name}`)}
-      value={value}
-      variant={variant}
       style={
         layout.isStacked
           ? styles.stackedStat
           : {minWidth: STAT_WIDTHS[name] * fontScale}
-      }
-    />
+      }>
+      <StatText name={name} variant={variant} />
+    </Stat>
   );
 
-  const reserveLines = (variant: TextVariant, lineCount: number) => ({
+  const getFixedLineProps = (variant: TextVariant, lineCount: number) => ({
     variant,
     numberOfLines: lineCount,
     style: {minHeight: lineCount * typography[variant].lineHeight * fontScale},
@@ -62,33 +52,37 @@ export function ResultCard({
   return (
     <Panel style={styles.card}>
       <View style={styles.headline}>
-        <Text
-          testID="shot-label"
-          role="heading"
+        <LabelText
           variant={layout.labelVariant}
-          numberOfLines={1}
-          style={layout.isStacked ? styles.stackedLabel : styles.label}>
-          {result.label}
-        </Text>
-        {renderStat('carry', formatDistance(result.carryM, units), 'title')}
-        {renderStat('offline', formatOffset(result.lateralM, units), 'title')}
+          style={layout.isStacked ? styles.stackedLabel : styles.label}
+        />
+        {HEADLINE_STATS.map(name => renderStat(name, 'title'))}
       </View>
-      <Text
-        {...reserveLines(layout.faceToPathVariant, layout.faceToPathLineCount)}>
-        {cause.faceToPath}
-      </Text>
-      <RichText
-        {...reserveLines(layout.toTargetVariant, layout.toTargetLineCount)}
-        color="textMuted"
-        parts={cause.toTarget}
+      <FaceToPathText
+        {...getFixedLineProps(
+          layout.faceToPathVariant,
+          layout.faceToPathLineCount,
+        )}
+      />
+      <ToTargetText
+        {...getFixedLineProps(layout.toTargetVariant, layout.toTargetLineCount)}
       />
       <View style={styles.details}>
-        {renderStat('apex', formatHeight(result.apexM, units))}
-        {renderStat('descent', formatWholeAngle(result.descentDeg))}
-        {renderStat('start', formatDirection(result.startDirDeg))}
-        {renderStat('spinAxis', formatDirection(result.spinAxisDeg))}
-        {renderStat('sideSpin', formatSideSpin(result.sideSpinRpm))}
+        {DETAIL_STATS.map(name => renderStat(name, layout.statVariant))}
       </View>
     </Panel>
+  );
+});
+
+/** The texts read the shot from a context, so a drag re-renders them and not the views around them. */
+export function ResultCard({
+  shot,
+  units,
+  ...frameProps
+}: DisplayedResult & CardFrameProps) {
+  return (
+    <ResultContext value={{shot, units}}>
+      <CardFrame {...frameProps} />
+    </ResultContext>
   );
 }

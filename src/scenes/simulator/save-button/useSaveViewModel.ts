@@ -4,7 +4,7 @@ import {useReportWriteFailure} from '@/context/useReportWriteFailure';
 import {saveCurrentShot} from '@/data/redux/history';
 import {useAppDispatch, useAppSelector} from '@/data/redux/hooks';
 import {selectCurrentShot} from '@/data/redux/session';
-import {getDefaultShotName} from '@/features/history';
+import {describeClubAndLabel} from '@/features/shot';
 import {translate} from '@/i18n';
 
 export function useSaveViewModel() {
@@ -15,7 +15,7 @@ export function useSaveViewModel() {
   // The name of a failed save; the next dialog starts with it.
   const [unsavedName, setUnsavedName] = useState<string | null>(null);
   const defaultName = useAppSelector(state =>
-    isDialogOpen ? getDefaultShotName(selectCurrentShot(state).inputs) : null,
+    isDialogOpen ? describeClubAndLabel(selectCurrentShot(state).inputs) : null,
   );
 
   return {

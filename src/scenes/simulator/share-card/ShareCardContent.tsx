@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {Logo} from '@/components/Logo';
 import {Panel} from '@/components/Panel';
-import {Stat} from '@/components/Stat';
+import {Quantity} from '@/components/Quantity';
 import {Text} from '@/components/Text';
 import {INPUT_NAMES} from '@/constants/inputs';
 import {SHARE_CARD_SIZE} from '@/constants/shareCard';
@@ -15,6 +15,7 @@ import {GhostLegend} from '../ghost-legend';
 import {StaticRangeView} from '../range';
 import {ResultCard} from '../result-card/ResultCard';
 import {SideChart} from '../side-chart';
+import {Stat} from '../Stat';
 import {TopDownChart} from '../top-down-chart';
 import {useChartData} from '../useChartData';
 import {styles} from './styles';
@@ -79,10 +80,13 @@ export function ShareCardContent() {
           <Stat
             key={name}
             name={translate(`inputs.name.${name}`)}
-            value={describeInput(name, shot.inputs)}
-            variant="subheading"
-            style={styles.input}
-          />
+            style={styles.input}>
+            <Quantity
+              name={translate(`inputs.name.${name}`)}
+              value={describeInput(name, shot.inputs)}
+              variant="subheading"
+            />
+          </Stat>
         ))}
       </Panel>
     </>

@@ -23,46 +23,46 @@ export function computeChipLayout(
     width: landing.x - MARGIN.left,
     height: landing.y - apex.y,
   };
-  const aboveGround = MARGIN.bottom + spacing.xs;
-  const aboveApex = Math.max(
+  const groundOffset = MARGIN.bottom + spacing.xs;
+  const apexOffset = Math.max(
     size.height - apex.y + 6,
-    aboveGround + spacing.xs,
+    groundOffset + spacing.xs,
   );
 
   const isArcAtLeast = ({width, height}: Size) =>
     arc.width >= width && arc.height >= height;
-  const centerBox = (centerX: number, width: number, bottom: number) => ({
+  const getCenteredBox = (centerX: number, width: number, bottom: number) => ({
     left: clamp(centerX - width / 2, MARGIN.left, size.width - width),
     width,
     bottom,
   });
-  const apexBox = centerBox(apex.x, CHIP_WIDTH, aboveApex);
+  const apexBox = getCenteredBox(apex.x, CHIP_WIDTH, apexOffset);
 
   function getLandingBox(): ViewStyle {
-    const rowInsideArc = centerBox(
+    const rowInsideArc = getCenteredBox(
       MARGIN.left + 0.55 * arc.width,
       CHIP_PAIR_WIDTH,
-      aboveGround,
+      groundOffset,
     );
     if (isArcAtLeast(MIN_ARC_FOR_ROW)) {
       return rowInsideArc;
     }
     if (isArcAtLeast(MIN_ARC_FOR_COLUMN)) {
-      return centerBox(apex.x, CHIP_WIDTH, aboveGround);
+      return getCenteredBox(apex.x, CHIP_WIDTH, groundOffset);
     }
-    const rightOfArc =
+    const sideBoxLeft =
       Math.max(landing.x, apexBox.left + CHIP_WIDTH) + spacing.sm;
-    if (rightOfArc + CHIP_WIDTH <= size.width) {
+    if (sideBoxLeft + CHIP_WIDTH <= size.width) {
       return {
-        left: rightOfArc,
+        left: sideBoxLeft,
         width: CHIP_WIDTH,
-        bottom: aboveGround + spacing.xs,
+        bottom: groundOffset + spacing.xs,
       };
     }
     const isRowAboveApexFree =
-      aboveApex + (2 + noteCount) * CHIP_PITCH + spacing.xs <= size.height;
+      apexOffset + (2 + noteCount) * CHIP_PITCH + spacing.xs <= size.height;
     return isRowAboveApexFree
-      ? centerBox(apex.x, CHIP_PAIR_WIDTH, aboveApex + CHIP_PITCH)
+      ? getCenteredBox(apex.x, CHIP_PAIR_WIDTH, apexOffset + CHIP_PITCH)
       : rowInsideArc;
   }
 

@@ -42,6 +42,7 @@ export function TopDownChart({
   // The chips use the corners farthest from the landing dot.
   const isLandingFar = result.landingPoint.x > extents.downrangeM / 3;
   const columnStyle = [styles.column, isLandingFar && styles.bottomUp];
+  const curveText = describeCurve(result.curveM, units);
   const description = translate('charts.description.top', {
     label: result.label,
     carry: formatDistance(result.carryM, units),
@@ -49,7 +50,10 @@ export function TopDownChart({
   });
 
   return (
-    <ChartFrame size={size} description={description} notes={notes}>
+    <ChartFrame
+      size={size}
+      description={description}
+      notes={[curveText, ...notes]}>
       <TopDownPlot track={result} extents={extents} size={size} units={units}>
         <Path
           testID="dispersion"
@@ -66,7 +70,7 @@ export function TopDownChart({
         {result.lateralM > 0 && <NoteChips notes={notes} />}
       </View>
       <View style={[columnStyle, styles.rightColumn]}>
-        <ChartChip text={describeCurve(result.curveM, units)} />
+        <ChartChip text={curveText} />
         {result.lateralM <= 0 && <NoteChips notes={notes} />}
       </View>
     </ChartFrame>

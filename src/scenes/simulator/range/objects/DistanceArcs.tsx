@@ -2,7 +2,8 @@ import {colors} from '@/theme';
 import {toWorldPoint} from '../camera';
 import type {RangeFraming} from '../framing';
 import {getArcPoints} from '../markers/distances';
-import {createLineGradient, Ribbon} from '../primitives/Ribbon';
+import {Ribbon} from '../primitives/Ribbon';
+import {createLineGradient} from '../scenery';
 import {RENDER_ORDER} from './renderOrder';
 
 const ARC_GRADIENT = createLineGradient(0.9, colors.text, 0.42);

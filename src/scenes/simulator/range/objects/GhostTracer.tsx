@@ -3,7 +3,8 @@ import type {FlightPoint} from '@/types/shot';
 import type {RangeCamera} from '../camera';
 import {resampleFlight} from '../flightPath';
 import {Dot} from '../primitives/Dot';
-import {createLineGradient, Ribbon} from '../primitives/Ribbon';
+import {Ribbon} from '../primitives/Ribbon';
+import {createLineGradient} from '../scenery';
 import {RENDER_ORDER} from './renderOrder';
 
 const LANDING_RING_RADIUS = 3.4;

@@ -16,21 +16,6 @@ interface RibbonProps extends MeshProps {
   camera: RangeCamera;
 }
 
-/** A gradient for a solid line. Its transparent edges antialias it on Android, which has no MSAA. */
-export function createLineGradient(
-  width: number,
-  color: string,
-  opacity: number,
-): GradientStop[] {
-  const edgeOffset = width / 2;
-  return [
-    {offset: -edgeOffset - 0.3, color, opacity: 0},
-    {offset: -edgeOffset + 0.3, color, opacity},
-    {offset: edgeOffset - 0.3, color, opacity},
-    {offset: edgeOffset + 0.3, color, opacity: 0},
-  ];
-}
-
 /** A line of constant screen width that faces the camera. GL lines are one pixel wide on most phones. */
 export function Ribbon({
   points,

@@ -4,7 +4,7 @@ import {TURF_POLYGONS} from './turf';
 
 export {type Cloud, CLOUDS, getCloudGradient} from './clouds';
 export {getFogRange} from './fog';
-export type {GradientStop} from './gradient';
+export {createLineGradient, type GradientStop} from './gradient';
 export {FLAG_POLYGONS} from './greens';
 export {HILL_POLYGONS} from './hills';
 export type {Polygon} from './polygon';

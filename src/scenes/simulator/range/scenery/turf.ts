@@ -15,14 +15,14 @@ const FAIRWAY_STRIPE_COUNT = 30;
 const OUTFIELD_STRIPE_M = 8;
 const OUTFIELD_STRIPE_COUNT = 44;
 
-const rough = createGroundEllipse(
+const ROUGH = createGroundEllipse(
   {x: 0, y: 0},
   {x: 3000, y: 3000},
   rangeColors.rough,
 );
 
 /** Mown along the target line. */
-const outfieldStripes = Array.from(
+const OUTFIELD_STRIPES = Array.from(
   {length: OUTFIELD_STRIPE_COUNT},
   (_, index) => {
     const y = (index - OUTFIELD_STRIPE_COUNT / 2) * OUTFIELD_STRIPE_M;
@@ -37,7 +37,7 @@ const outfieldStripes = Array.from(
 );
 
 /** Mown across the target line. */
-const fairwayStripes = Array.from(
+const FAIRWAY_STRIPES = Array.from(
   {length: FAIRWAY_STRIPE_COUNT},
   (_, index) => {
     const x = FAIRWAY_START_M + index * FAIRWAY_STRIPE_M;
@@ -52,7 +52,7 @@ const fairwayStripes = Array.from(
 );
 
 export const TURF_POLYGONS: Polygon[] = [
-  rough,
-  ...outfieldStripes,
-  ...fairwayStripes,
+  ROUGH,
+  ...OUTFIELD_STRIPES,
+  ...FAIRWAY_STRIPES,
 ];
