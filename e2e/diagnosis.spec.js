@@ -49,3 +49,14 @@ test('keeps the scale constant during a drag', async ({page}) => {
   await expect(getField(page, 'Finishes')).toHaveValue(/^8\d yd R$/);
   expect(await tickLabel.boundingBox()).toEqual(initialBox);
 });
+
+test('stays on the cause after a double tap on "Show me why"', async ({
+  page,
+}) => {
+  // Paused timers make the interval between the two taps independent of the machine's speed.
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await page.getByText('Show me why').dblclick();
+
+  await expect(page.getByText('No fix needed')).toBeVisible();
+});

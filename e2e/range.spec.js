@@ -120,3 +120,11 @@ test('shows the unavailable state when a draw call throws', async ({page}) => {
 
   await expect(page.getByText('3D is unavailable')).toBeVisible();
 });
+
+test('draws the range again after a rotation', async ({page}) => {
+  await page.setViewportSize({width: 1024, height: 768});
+
+  await expect
+    .poll(async () => countColors(await getRange(page).screenshot()))
+    .toBeGreaterThan(5000);
+});

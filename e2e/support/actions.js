@@ -58,6 +58,8 @@ function getRow(page, rowIndex) {
 }
 
 async function swipeRow(page, rowIndex) {
+  // Waits until the row receives pointer events.
+  await getRow(page, rowIndex).hover();
   await performDrag(page, await getPoint(getRow(page, rowIndex), 0.8), {
     x: -170,
   });

@@ -4,7 +4,7 @@ import {colors, radii, sizes, spacing, typography} from '@/theme';
 const BOTTOM_LABEL_WIDTH = 40;
 
 export const chipFrame = {
-  backgroundColor: colors.scrim,
+  backgroundColor: colors.chrome,
   borderColor: colors.borderStrong,
   borderRadius: radii.control,
   borderWidth: sizes.border,

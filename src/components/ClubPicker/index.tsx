@@ -1,5 +1,5 @@
 import {useEffect, useRef} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {CLUB_IDS} from '@/constants/clubs';
 import {translate} from '@/i18n';
@@ -21,6 +21,7 @@ export function ClubPicker({clubId, onChange}: ClubPickerProps) {
   const rowRef = useRef<View>(null);
   const selectedChipRef = useRef<View>(null);
   const isMotionReduced = useReducedMotion();
+  const windowWidth = useWindowDimensions().width;
 
   useEffect(() => {
     if (rowRef.current) {
@@ -31,7 +32,7 @@ export function ClubPicker({clubId, onChange}: ClubPickerProps) {
         }),
       );
     }
-  }, [clubId, isMotionReduced]);
+  }, [clubId, isMotionReduced, windowWidth]);
 
   return (
     <ScrollView

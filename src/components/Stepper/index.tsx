@@ -24,6 +24,9 @@ export function Stepper(props: StepperProps) {
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const valueText = formatValue(value);
   const visibleCaption = limitsHint ?? caption;
+  // On iOS, selectTextOnFocus has no effect when a tap focuses the field.
+  const isSelectionForced =
+    Platform.OS === 'ios' && state.isEditing && state.draftText === null;
 
   return (
     <Animated.View
@@ -51,11 +54,8 @@ export function Stepper(props: StepperProps) {
           ref={state.textInputRef}
           aria-label={translate('common.stepper.field', {name: label})}
           value={state.draftText ?? valueText}
-          // On iOS, selectTextOnFocus has no effect when a tap focuses the field.
           selection={
-            state.isEditing && state.draftText === null
-              ? {start: 0, end: valueText.length}
-              : undefined
+            isSelectionForced ? {start: 0, end: valueText.length} : undefined
           }
           keyboardType={range.min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
           keyboardAppearance="dark"

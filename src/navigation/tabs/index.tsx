@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import {type ComponentType, type PropsWithChildren, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {DoubleTapGuard} from '@/components/DoubleTapGuard';
 import type {TabParamList} from '../routes';
 import {styles} from './styles';
 import {TabBar} from './TabBar';
@@ -43,6 +44,7 @@ function TabNavigator({children}: Required<PropsWithChildren>) {
             {descriptors[route.key]?.render()}
           </TabPage>
         ))}
+        <DoubleTapGuard contentKey={state.index} />
       </View>
       <TabBar
         selectedName={state.routeNames[state.index]}

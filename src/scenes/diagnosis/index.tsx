@@ -1,3 +1,4 @@
+import {DoubleTapGuard} from '@/components/DoubleTapGuard';
 import {Sheet} from '@/components/Sheet';
 import {translate} from '@/i18n';
 import {CauseStep} from './cause-step';
@@ -6,7 +7,8 @@ import {ShapeStep} from './shape-step';
 import {useDiagnosisViewModel} from './useDiagnosisViewModel';
 
 export function DiagnosisScene() {
-  const {shapeStep, matchStep, causeStep, onClose} = useDiagnosisViewModel();
+  const {step, shapeStep, matchStep, causeStep, onClose} =
+    useDiagnosisViewModel();
 
   function renderStep() {
     if (causeStep) {
@@ -25,6 +27,7 @@ export function DiagnosisScene() {
       closeLabel={translate('diagnosis.close')}
       onClose={onClose}>
       {renderStep()}
+      <DoubleTapGuard contentKey={step} />
     </Sheet>
   );
 }

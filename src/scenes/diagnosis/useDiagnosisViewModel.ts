@@ -54,6 +54,7 @@ export function useDiagnosisViewModel() {
   const closeSheet = () => navigation.goBack();
 
   return {
+    step,
     shapeStep: {
       clubId,
       shapes,

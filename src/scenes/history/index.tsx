@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {DoubleTapGuard} from '@/components/DoubleTapGuard';
 import {Header} from '@/components/Header';
 import {Text} from '@/components/Text';
 import {TextButton} from '@/components/TextButton';
@@ -45,6 +46,7 @@ export function HistoryScene() {
         />
       )}
       <ToastHost />
+      <DoubleTapGuard contentKey={dialogRequest === null} />
       <HistoryDialog request={dialogRequest} onClose={onCloseDialog} />
     </View>
   );

@@ -1,7 +1,6 @@
 import {ScrollView, View} from 'react-native';
 import {FormScrollView} from '@/components/FormScrollView';
 import {ToastHost} from '@/context/ToastContext';
-import {breakpoints} from '@/theme';
 import {ActionBar} from './action-bar';
 import {ChartPanel} from './chart-panel';
 import {ClubRow} from './club-row';
@@ -21,13 +20,13 @@ export function SimulatorScene() {
     chartSize,
     outputPanelWidth,
     inputPanelWidth,
+    isImpactPanelStacked,
     fontScale,
     keyboardHeight,
     loadCount,
     topInset,
     shareFlow,
   } = useSimulatorViewModel();
-  const isStacked = inputPanelWidth / fontScale < breakpoints.rowTextWidth;
   const resultCard = (
     <CurrentResultCard textWidth={outputPanelWidth / fontScale} />
   );
@@ -58,7 +57,10 @@ export function SimulatorScene() {
             {!isTablet && <View style={styles.panels}>{resultCard}</View>}
             <ClubRow />
             <View style={styles.panels}>
-              <ImpactPanel width={inputPanelWidth} isStacked={isStacked} />
+              <ImpactPanel
+                width={inputPanelWidth}
+                isStacked={isImpactPanelStacked}
+              />
               <LaunchPanel />
             </View>
           </FormScrollView>

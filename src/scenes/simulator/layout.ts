@@ -9,6 +9,8 @@ interface SimulatorLayout {
   /** Width of the chart panel and the result card. */
   outputPanelWidth: number;
   inputPanelWidth: number;
+  /** Puts the impact diagram above its controls instead of beside them. */
+  isImpactPanelStacked: boolean;
 }
 
 export const LEGEND_HEIGHT = 32;
@@ -20,7 +22,7 @@ const PHONE_RESERVED_HEIGHT = 572;
 /** Height of the header, the legend, the bottom bars and the gaps between them. */
 const TABLET_RESERVED_HEIGHT = 208;
 const RESULT_CARD_HEIGHT = 144;
-const MAX_TABLET_CHART_HEIGHT_RATIO = 1.3;
+const MAX_TABLET_CHART_HEIGHT_RATIO = 1.7;
 /** Height of the header, the legend and one stepper with its margins. */
 const EDITING_RESERVED_HEIGHT = 168;
 
@@ -35,6 +37,10 @@ export function computeSimulatorLayout(
   const outputPanelWidth = isTablet
     ? Math.round(fullWidth * TABLET_OUTPUT_RATIO)
     : fullWidth;
+  const inputPanelWidth = isTablet
+    ? fullWidth - outputPanelWidth - spacing.md
+    : fullWidth;
+  const isPortraitTablet = isTablet && safeArea.height > safeArea.width;
   const chartHeight = isTablet
     ? clamp(
         safeArea.height -
@@ -59,8 +65,9 @@ export function computeSimulatorLayout(
         ? null
         : {width: outputPanelWidth - 2 * sizes.border, height: chartHeight},
     outputPanelWidth,
-    inputPanelWidth: isTablet
-      ? fullWidth - outputPanelWidth - spacing.md
-      : fullWidth,
+    inputPanelWidth,
+    isImpactPanelStacked:
+      isPortraitTablet ||
+      inputPanelWidth / fontScale < breakpoints.rowTextWidth,
   };
 }

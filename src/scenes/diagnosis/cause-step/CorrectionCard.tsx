@@ -49,15 +49,17 @@ function describeOutcome(
     precision === 'lowerBound'
       ? null
       : describeCarryChange(result, miss.result, units);
-  return separateTextParts([
+  const parts = [
     {text: result.label},
     {text: formatFinish(result.lateralM, units)},
-    // No-break spaces make the phrase wrap as a whole.
-    carryChange && {
-      ...carryChange,
-      text: carryChange.text.replaceAll(' ', '\u00A0'),
-    },
-  ]);
+    carryChange,
+  ];
+  // No-break spaces make each phrase wrap as a whole.
+  return separateTextParts(
+    parts.map(
+      part => part && {...part, text: part.text.replaceAll(' ', '\u00A0')},
+    ),
+  );
 }
 
 interface CorrectionCardProps {

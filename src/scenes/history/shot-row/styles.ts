@@ -22,7 +22,7 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   lines: {flex: 1},
-  titleLine: {alignItems: 'center', flexDirection: 'row', gap: spacing.sm},
+  titleLine: {alignItems: 'baseline', flexDirection: 'row', gap: spacing.sm},
   name: {flex: 1, minWidth: 0},
   line: {
     alignItems: 'center',

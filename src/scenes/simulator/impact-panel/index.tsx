@@ -5,7 +5,7 @@ import {DraggableDiagram} from './DraggableDiagram';
 import {styles} from './styles';
 
 const DIAGRAM_WIDTH_RATIO = 0.45;
-const STACKED_DIAGRAM_SIZE = 190;
+const STACKED_DIAGRAM_SIZE = 200;
 
 interface ImpactPanelProps {
   width: number;

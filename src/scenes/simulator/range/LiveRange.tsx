@@ -15,6 +15,8 @@ export function LiveRange(props: ShotChartProps) {
       <RangeFrame {...props} framing={framing}>
         {isCanvasMounted && (
           <RangeCanvas
+            // The GL view clears its buffer at an unspecified time after a resize, so a new size gets a new canvas.
+            key={`${props.size.width}x${props.size.height}`}
             frameloop={frameloop}
             {...framing}
             shot={props.shot}
