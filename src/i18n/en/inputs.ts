@@ -10,7 +10,7 @@ export const inputs = {
   caption: {
     faceDeg: 'Face · {{direction}}',
     pathDeg: 'Path · {{direction}}',
-    loftDeg: 'At impact · launch {{launch}}',
+    loftDeg: 'At impact · launch\u00A0{{launch}}',
     attackDeg: 'Hitting {{direction}}',
     ballSpeedMph: 'Club speed ≈ {{speed}}',
     spinRpm: 'Total',

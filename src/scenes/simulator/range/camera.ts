@@ -8,9 +8,11 @@ export interface RangeCamera {
   size: Size;
 }
 
-/** The camera is positioned for this frustum whatever the view's size, so the screen and the share card have the same perspective. */
+/** The camera is positioned for this frustum in every landscape view, so the screen and the share card have the same perspective. */
 const FRAMED_FOV_DEG = 30;
 const FRAMED_ASPECT = 1.9;
+/** A portrait tablet would show the flight too small at FRAMED_ASPECT. */
+const PORTRAIT_FRAMED_ASPECT = 1;
 /** Android guarantees only 16 depth bits, so the near plane is not closer. */
 export const NEAR_M = 2;
 const FAR_M = 6000;
@@ -72,9 +74,10 @@ export function createRangeCamera(
   size: Size,
 ): RangeCamera {
   const aspect = size.width / size.height;
+  const framedAspect = aspect < 1 ? PORTRAIT_FRAMED_ASPECT : FRAMED_ASPECT;
   const slope = Math.tan(toRadians(FRAMED_FOV_DEG / 2));
   const fovDeg =
-    2 * toDegrees(Math.atan(slope * Math.max(1, FRAMED_ASPECT / aspect)));
+    2 * toDegrees(Math.atan(slope * Math.max(1, framedAspect / aspect)));
   const camera = new PerspectiveCamera(fovDeg, aspect, NEAR_M, FAR_M);
   camera.rotation.set(
     -toRadians(orbit.pitchDeg),
@@ -87,7 +90,7 @@ export function createRangeCamera(
   const viewPoints = framedPoints.map(point =>
     toWorldPoint(point).applyQuaternion(inverseRotation),
   );
-  const sideSlope = slope * FRAMED_ASPECT * FRAME_FILL.side;
+  const sideSlope = slope * framedAspect * FRAME_FILL.side;
   const bottomSlope = slope * FRAME_FILL.bottom;
   const horizontal = fitAxis(viewPoints, 'x', sideSlope, sideSlope);
   const vertical = fitAxis(
