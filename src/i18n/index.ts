@@ -13,6 +13,10 @@ type TranslationKey = StringPaths<typeof en>;
 
 const i18n = new I18n({en});
 
+// The default compiles a regular expression for each placeholder on every call.
+i18n.interpolate = ({placeholder}, message, parameters) =>
+  message.replace(placeholder, (_match, name) => String(parameters[name]));
+
 /** Most lookups during a drag have no parameters. */
 const getStaticText = weakMapMemoize((key: TranslationKey) => i18n.t(key));
 

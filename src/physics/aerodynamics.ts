@@ -9,7 +9,8 @@ const AIR_DENSITY_KG_PER_M3 = 1.225;
 /** ρ·A / 2m: the acceleration per unit of force coefficient and squared speed. */
 const FORCE_FACTOR_PER_M =
   (AIR_DENSITY_KG_PER_M3 * Math.PI * BALL_RADIUS_M ** 2) / (2 * BALL_MASS_KG);
-const SPIN_RETAINED_PER_S = 0.96;
+/** Spin decays by 4 % per second. */
+const SPIN_DECAY_PER_S = -Math.log(0.96);
 const RAD_PER_S_PER_RPM = (2 * Math.PI) / 60;
 
 // Drag and lift coefficients as functions of the spin ratio r·ω / |v|; docs/model.md describes the fit.
@@ -53,7 +54,7 @@ export function createAccelerationFunction(
   return (output, vx, vy, vz, timeS) => {
     const speedMps = Math.sqrt(vx * vx + vy * vy + vz * vz);
     const spinRatio =
-      (launchSurfaceSpeedMps * SPIN_RETAINED_PER_S ** timeS) / speedMps;
+      (launchSurfaceSpeedMps * Math.exp(-SPIN_DECAY_PER_S * timeS)) / speedMps;
     const dragCoefficient = Math.min(
       MAX_DRAG,
       BASE_DRAG + DRAG_PER_SPIN_RATIO * spinRatio,

@@ -21,7 +21,7 @@ export function useIsScreenReaderEnabled(): boolean {
       'screenReaderChanged',
       setIsEnabled,
     );
-    return () => subscription?.remove();
+    return () => subscription.remove();
   }, []);
 
   return isEnabled;

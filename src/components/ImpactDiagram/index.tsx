@@ -20,6 +20,8 @@ const VIEW_BOX = [
   VIEW_BOX_SIZE,
 ].join(' ');
 
+const BALL = <Circle r={7} fill={colors.text} />;
+
 interface ImpactDiagramProps {
   angles: ImpactAngles;
   size: number;
@@ -50,7 +52,7 @@ export function ImpactDiagram({
         <G transform={getTransform(pathDeg)}>
           <PathArrow isActive={activeHandle === 'pathDeg'} />
         </G>
-        <Circle r={7} fill={colors.text} />
+        {BALL}
       </Svg>
     </View>
   );

@@ -1,9 +1,9 @@
-import {Platform, Pressable, TextInput, View} from 'react-native';
+import {Platform, TextInput, View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {translate} from '@/i18n';
 import {colors, maxFontScales} from '@/theme';
-import {useIsScreenReaderEnabled} from '@/utils/accessibility';
 import {Text} from '../Text';
+import {FocusOverlay} from './FocusOverlay';
 import {StepButton} from './StepButton';
 import {styles} from './styles';
 import type {StepperProps} from './types';
@@ -21,7 +21,6 @@ export function Stepper(props: StepperProps) {
   const {label, value, range, caption, captionColor, formatValue} = props;
   const {limitsHint, shakeStyle, showRejection} = useRejectionFeedback(props);
   const state = useStepperState(props, showRejection);
-  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const valueText = formatValue(value);
   const visibleCaption = limitsHint ?? caption;
   // On iOS, selectTextOnFocus has no effect when a tap focuses the field.
@@ -40,40 +39,33 @@ export function Stepper(props: StepperProps) {
         onStep={state.onStep}
         onStepEnd={state.onStepEnd}
       />
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => state.textInputRef.current?.focus()}
+
+      <TextInput
+        ref={state.textInputRef}
+        aria-label={translate('common.stepper.field', {name: label})}
+        value={state.draftText ?? valueText}
+        selection={
+          isSelectionForced ? {start: 0, end: valueText.length} : undefined
+        }
+        keyboardType={range.min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
+        keyboardAppearance="dark"
+        returnKeyType="done"
+        autoCorrect={false}
+        selectTextOnFocus
+        selectionColor={colors.textSelection}
+        maxFontSizeMultiplier={maxFontScales.content}
+        onFocus={state.onFocus}
+        onChangeText={state.onChangeText}
+        onSubmitEditing={state.onEditingEnd}
+        onBlur={state.onEditingEnd}
         style={[
-          styles.fieldContainer,
-          !state.isEditing &&
-            !isScreenReaderEnabled &&
-            styles.idleFieldContainer,
-        ]}>
-        <TextInput
-          ref={state.textInputRef}
-          aria-label={translate('common.stepper.field', {name: label})}
-          value={state.draftText ?? valueText}
-          selection={
-            isSelectionForced ? {start: 0, end: valueText.length} : undefined
-          }
-          keyboardType={range.min < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
-          keyboardAppearance="dark"
-          returnKeyType="done"
-          autoCorrect={false}
-          selectTextOnFocus
-          selectionColor={colors.textSelection}
-          maxFontSizeMultiplier={maxFontScales.content}
-          onFocus={state.onFocus}
-          onChangeText={state.onChangeText}
-          onSubmitEditing={state.onEditingEnd}
-          onBlur={state.onEditingEnd}
-          style={[
-            styles.field,
-            visibleCaption !== undefined && styles.captionedField,
-          ]}
-        />
-      </Pressable>
+          styles.field,
+          visibleCaption !== undefined && styles.captionedField,
+        ]}
+      />
+      {Platform.OS === 'android' && !state.isEditing && (
+        <FocusOverlay textInputRef={state.textInputRef} />
+      )}
       <StepButton
         label={label}
         direction={1}

@@ -1,4 +1,4 @@
-import {Platform, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, radii, sizes, typography} from '@/theme';
 
 export const styles = StyleSheet.create({
@@ -18,10 +18,13 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     width: sizes.touchTarget,
   },
-  fieldContainer: {flex: 1, flexDirection: 'row'},
-  // On Android, a centered TextInput would consume a scroll that starts on it. This also blocks TalkBack's explore-by-touch.
-  idleFieldContainer:
-    Platform.OS === 'android' ? {pointerEvents: 'box-only'} : {},
+  focusOverlay: {
+    bottom: 0,
+    left: sizes.touchTarget,
+    position: 'absolute',
+    right: sizes.touchTarget,
+    top: 0,
+  },
   field: {
     color: colors.text,
     flex: 1,

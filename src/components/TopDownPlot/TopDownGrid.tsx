@@ -18,6 +18,8 @@ const MIN_LABEL_Y = 14;
 /** In the displayed distance unit. */
 const STRIPE_LENGTH = 25;
 
+const ROUGH = <Rect width="100%" height="100%" fill={colors.rough} />;
+
 interface TopDownGridProps extends GroundExtents {
   size: Size;
   units: Units;
@@ -71,7 +73,7 @@ export const TopDownGrid = memo(function TopDownGridView({
   return (
     <>
       <ChartLayer size={size}>
-        <Rect width={size.width} height={size.height} fill={colors.rough} />
+        {ROUGH}
         <Line
           {...targetLine}
           stroke={colors.fairway}

@@ -16,6 +16,18 @@ import {createSideScales, MARGIN, type SideExtents} from './scales';
 const MIN_HEIGHT_TICK_SPACING = 30;
 const MIN_DISTANCE_TICK_SPACING = 40;
 
+const SKY = (
+  <>
+    <Defs>
+      <LinearGradient id="sideSky" x1={0} y1={0} x2={0} y2={1}>
+        <Stop offset={0} stopColor={colors.skyTop} />
+        <Stop offset={1} stopColor={colors.skyBottom} />
+      </LinearGradient>
+    </Defs>
+    <Rect width="100%" height="100%" fill="url(#sideSky)" />
+  </>
+);
+
 interface SideGridProps extends SideExtents {
   size: Size;
   units: Units;
@@ -58,13 +70,7 @@ export const SideGrid = memo(function SideGridView({
   return (
     <>
       <ChartLayer size={size}>
-        <Defs>
-          <LinearGradient id="sideSky" x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={colors.skyTop} />
-            <Stop offset={1} stopColor={colors.skyBottom} />
-          </LinearGradient>
-        </Defs>
-        <Rect width={size.width} height={size.height} fill="url(#sideSky)" />
+        {SKY}
         <Rect
           y={heightScale(0)}
           width={size.width}

@@ -1,8 +1,28 @@
+import {memo} from 'react';
 import {Text} from '@/components/Text';
 import type {Shot} from '@/types/shot';
 import type {RangeFraming} from '../framing';
-import {LABEL_HEIGHT, layOutMarkers} from './layout';
+import {LABEL_HEIGHT, layOutMarkers, type MarkerLabel} from './layout';
 import {styles} from './styles';
+
+const MarkerText = memo(function MarkerTextView({
+  text,
+  x,
+  y,
+  width,
+}: MarkerLabel) {
+  return (
+    <Text
+      testID="distance-marker"
+      variant="caption"
+      style={[
+        styles.label,
+        {left: x - width / 2, top: y - LABEL_HEIGHT / 2, width},
+      ]}>
+      {text}
+    </Text>
+  );
+});
 
 interface DistanceMarkersProps extends RangeFraming {
   shot: Shot;
@@ -16,18 +36,12 @@ export function DistanceMarkers({
   shot,
   ghost,
 }: DistanceMarkersProps) {
-  return layOutMarkers(markers, shot, ghost, camera).map(
-    ({text, x, y, width}) => (
-      <Text
-        key={text}
-        testID="distance-marker"
-        variant="caption"
-        style={[
-          styles.label,
-          {left: x - width / 2, top: y - LABEL_HEIGHT / 2, width},
-        ]}>
-        {text}
-      </Text>
-    ),
-  );
+  return layOutMarkers(markers, shot, ghost, camera).map(label => (
+    <MarkerText
+      key={label.text}
+      {...label}
+      x={Math.round(label.x)}
+      y={Math.round(label.y)}
+    />
+  ));
 }

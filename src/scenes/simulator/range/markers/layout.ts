@@ -11,7 +11,7 @@ import {
 import {getArcPoint, type Marker} from './distances';
 
 /** x and y are the center of the label. */
-interface MarkerLabel extends ScreenPoint {
+export interface MarkerLabel extends ScreenPoint {
   text: string;
   width: number;
 }
