@@ -177,6 +177,7 @@ describe('settings', () => {
       expect(store.getState().settings).toMatchObject({
         handedness: 'left',
         defaultClubId: 'driver',
+        driverClubSpeedMph: 111,
       });
     },
   );
