@@ -9,7 +9,8 @@ import {SideChart} from '../side-chart';
 import {TopDownChart} from '../top-down-chart';
 import {PinButton} from './PinButton';
 import {styles} from './styles';
-import {useChartPanelViewModel} from './useChartPanelViewModel';
+import {useChartViewModel} from './useChartViewModel';
+import {useLegendViewModel} from './useLegendViewModel';
 
 const CHARTS = {top: TopDownChart, side: SideChart, '3d': RangeView};
 
@@ -18,23 +19,14 @@ interface ChartPanelProps {
 }
 
 function CurrentChart({size}: ChartPanelProps) {
-  const {view, shot, ghost, units, notes} = useChartPanelViewModel();
+  const {view, ...chartProps} = useChartViewModel();
   const Chart = CHARTS[view];
-  return (
-    <Chart shot={shot} ghost={ghost} units={units} notes={notes} size={size} />
-  );
+  return <Chart {...chartProps} size={size} />;
 }
 
 function CurrentLegend() {
-  const {shot, ghost, units, legendPlaceholder} = useChartPanelViewModel();
-  return (
-    <GhostLegend
-      shot={shot}
-      ghost={ghost}
-      units={units}
-      placeholder={legendPlaceholder}
-    />
-  );
+  const legendProps = useLegendViewModel();
+  return <GhostLegend {...legendProps} />;
 }
 
 export function ChartPanel({size}: ChartPanelProps) {
