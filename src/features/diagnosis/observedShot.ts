@@ -4,7 +4,7 @@ import type {Units} from '@/types/settings';
 import type {GroundTrack, ShotResult} from '@/types/shot';
 import {roundDistance} from '@/utils/format';
 import {clamp, snapToRange} from '@/utils/math';
-import {getStartLinePoint} from '../shot';
+import {getLandingPoint, getStartLinePoint} from '../shot';
 
 /** What a golfer can see of a shot, in the range's frame. */
 export type ObservedShot = Pick<
@@ -70,7 +70,7 @@ export function getObservedTrack({
   lateralM,
   carryM,
 }: ObservedShot): GroundTrack {
-  const landingPoint = {x: Math.sqrt(carryM ** 2 - lateralM ** 2), y: lateralM};
+  const landingPoint = getLandingPoint({lateralM, carryM});
   const startOffsetM = getStartLinePoint(startDirDeg, landingPoint.x).y;
   const points = Array.from({length: TRACK_SEGMENT_COUNT + 1}, (_, index) => {
     const fraction = index / TRACK_SEGMENT_COUNT;

@@ -12,11 +12,14 @@ export function getStartLinePoint(
   return {x: downrangeM, y: downrangeM * Math.tan(toRadians(startDirDeg))};
 }
 
+type Finish = Pick<Flight, 'lateralM' | 'carryM'>;
+
+export function getLandingPoint({lateralM, carryM}: Finish): GroundPoint {
+  return {x: Math.sqrt(Math.max(0, carryM ** 2 - lateralM ** 2)), y: lateralM};
+}
+
 /** The direction from the tee to the landing point, in degrees right of the target line. */
-export function getFinishDirection({
-  lateralM,
-  carryM,
-}: Pick<Flight, 'lateralM' | 'carryM'>): number {
-  const downrangeM = Math.sqrt(Math.max(0, carryM ** 2 - lateralM ** 2));
-  return toDegrees(Math.atan2(lateralM, downrangeM));
+export function getFinishDirection(finish: Finish): number {
+  const {x, y} = getLandingPoint(finish);
+  return toDegrees(Math.atan2(y, x));
 }

@@ -17,6 +17,7 @@ export {computeExtents, type Extents} from './extents';
 export {
   getFinishDirection,
   getGroundDistance,
+  getLandingPoint,
   getStartLinePoint,
 } from './ground';
 export {getLateralSign} from './handedness';

@@ -150,3 +150,10 @@ export function projectPoint(
   const {x, y} = worldPoint.clone().project(perspectiveCamera);
   return {x: ((1 + x) * size.width) / 2, y: ((1 - y) * size.height) / 2};
 }
+
+export function projectFlightPoint(
+  camera: RangeCamera,
+  point: FlightPoint,
+): ScreenPoint {
+  return projectPoint(camera, toWorldPoint(point));
+}

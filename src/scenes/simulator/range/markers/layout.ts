@@ -1,9 +1,10 @@
 import {CAPTION_CHARACTER_WIDTH} from '@/theme';
 import type {ScreenPoint} from '@/types/geometry';
-import type {FlightPoint, Shot} from '@/types/shot';
+import type {Shot} from '@/types/shot';
 import {
   getDepthM,
   NEAR_M,
+  projectFlightPoint,
   projectPoint,
   type RangeCamera,
   toWorldPoint,
@@ -69,11 +70,11 @@ export function layOutMarkers(
   ghost: Shot | null,
   camera: RangeCamera,
 ): MarkerLabel[] {
-  const projectFlightPoint = (point: FlightPoint) =>
-    projectPoint(camera, toWorldPoint(point));
-  const tracerPoints = shot.result.points.map(projectFlightPoint);
+  const tracerPoints = shot.result.points.map(point =>
+    projectFlightPoint(camera, point),
+  );
   const landingPoints = [shot, ghost ?? shot].map(({result}) =>
-    projectFlightPoint(result.landingPoint),
+    projectFlightPoint(camera, result.landingPoint),
   );
   const labels: MarkerLabel[] = [];
 

@@ -8,7 +8,7 @@ import {
 } from '@/components/Chart';
 import {colors, rangeColors} from '@/theme';
 import type {FlightPoint} from '@/types/shot';
-import {projectPoint, toWorldPoint} from '../camera';
+import {projectFlightPoint} from '../camera';
 import {getArcPoints} from '../markers/distances';
 import {RangeFrame} from '../RangeFrame';
 import {
@@ -41,7 +41,7 @@ export function RangePicture(props: ShotChartProps) {
   const {camera, markers} = framing;
 
   const projectLine = (points: FlightPoint[]) =>
-    points.map(point => projectPoint(camera, toWorldPoint(point)));
+    points.map(point => projectFlightPoint(camera, point));
   const tracerPoints = projectLine(shot.result.points);
   const shadowPoints = projectLine(
     shot.result.points.map(point => ({...point, z: 0})),

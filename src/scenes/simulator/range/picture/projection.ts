@@ -5,6 +5,7 @@ import {
   getDepthM,
   getMetersPerPoint,
   NEAR_M,
+  projectFlightPoint,
   projectPoint,
   type RangeCamera,
   toWorldPoint,
@@ -70,7 +71,7 @@ export function projectTrees(trees: Tree[], camera: RangeCamera): FilledPath[] {
     .sort((first, second) => second.depthM - first.depthM)
     .map(({x, y, heightM, brightness, depthM}) => {
       const projectTrunk = (heightFraction: number) =>
-        projectPoint(camera, toWorldPoint({x, y, z: heightFraction * heightM}));
+        projectFlightPoint(camera, {x, y, z: heightFraction * heightM});
       const tierPaths = TREE_TIERS.map(({base, top, radius}) => {
         const center = projectTrunk(base);
         const halfWidth =
