@@ -5,7 +5,7 @@ import {createClubInputs} from '@/features/shot';
 import {translate} from '@/i18n';
 import {sizes} from '@/theme';
 
-/** A fade that starts left and returns to the fairway. */
+/** A drive that starts left and returns to the fairway. */
 const ILLUSTRATION_INPUTS = {
   ...createClubInputs('driver', 'right'),
   faceDeg: -8,

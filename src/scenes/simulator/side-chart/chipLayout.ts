@@ -12,7 +12,7 @@ const CHIP_PAIR_WIDTH = 2 * CHIP_WIDTH + spacing.xs;
 const MIN_ARC_FOR_ROW: Size = {width: 250, height: 70};
 const MIN_ARC_FOR_COLUMN: Size = {width: 160, height: 80};
 
-/** Absolute positions for the chips, chosen so that none covers the flight or another chip. */
+/** Absolute positions for the chips, clear of each other and, where the chart has the space, of the flight. */
 export function computeChipLayout(
   apex: ScreenPoint,
   landing: ScreenPoint,
