@@ -1,6 +1,5 @@
 import {toRadians} from '@/utils/math';
 import type {LaunchConditions} from './impact';
-import type {AccelerationFunction} from './rungeKutta';
 
 const GRAVITY_MPS2 = 9.81;
 const BALL_MASS_KG = 0.04593;
@@ -10,8 +9,8 @@ const AIR_DENSITY_KG_PER_M3 = 1.225;
 const FORCE_FACTOR_PER_M =
   (AIR_DENSITY_KG_PER_M3 * Math.PI * BALL_RADIUS_M ** 2) / (2 * BALL_MASS_KG);
 /** Spin decays by 4 % per second. */
-const SPIN_DECAY_PER_S = -Math.log(0.96);
-const RAD_PER_S_PER_RPM = (2 * Math.PI) / 60;
+export const SPIN_RETENTION_PER_S = 0.96;
+const SURFACE_MPS_PER_RPM = (2 * Math.PI * BALL_RADIUS_M) / 60;
 
 // Drag and lift coefficients as functions of the spin ratio r·ω / |v|; docs/model.md describes the fit.
 const BASE_DRAG = 0.17;
@@ -20,6 +19,18 @@ const MAX_DRAG = 0.38;
 const LIFT_SCALE = 0.64;
 const LIFT_EXPONENT = 0.57;
 const MAX_LIFT = 0.35;
+// The spin ratios at which each coefficient reaches its maximum. Without a JIT, a comparison is much cheaper than Math.min.
+const MAX_DRAG_SPIN_RATIO = (MAX_DRAG - BASE_DRAG) / DRAG_PER_SPIN_RATIO;
+const MAX_LIFT_SPIN_RATIO = (MAX_LIFT / LIFT_SCALE) ** (1 / LIFT_EXPONENT);
+
+/** Writes the acceleration in m/s² at the velocity (vx, vy, vz) and spinRpm into output. */
+export type AccelerationFunction = (
+  output: {x: number; y: number; z: number},
+  vx: number,
+  vy: number,
+  vz: number,
+  spinRpm: number,
+) => void;
 
 /** The unit vector perpendicular to the launch velocity, rotated about it by spinAxisDeg. */
 function computeSpinAxis({
@@ -47,28 +58,25 @@ function computeSpinAxis({
 export function createAccelerationFunction(
   launchConditions: LaunchConditions,
 ): AccelerationFunction {
-  const axis = computeSpinAxis(launchConditions);
-  const launchSurfaceSpeedMps =
-    BALL_RADIUS_M * launchConditions.spinRpm * RAD_PER_S_PER_RPM;
+  const {x: axisX, y: axisY, z: axisZ} = computeSpinAxis(launchConditions);
 
-  return (output, vx, vy, vz, timeS) => {
+  return (output, vx, vy, vz, spinRpm) => {
     const speedMps = Math.sqrt(vx * vx + vy * vy + vz * vz);
-    const spinRatio =
-      (launchSurfaceSpeedMps * Math.exp(-SPIN_DECAY_PER_S * timeS)) / speedMps;
-    const dragCoefficient = Math.min(
-      MAX_DRAG,
-      BASE_DRAG + DRAG_PER_SPIN_RATIO * spinRatio,
-    );
-    const liftCoefficient = Math.min(
-      MAX_LIFT,
-      LIFT_SCALE * spinRatio ** LIFT_EXPONENT,
-    );
+    const spinRatio = (SURFACE_MPS_PER_RPM * spinRpm) / speedMps;
+    const dragCoefficient =
+      spinRatio < MAX_DRAG_SPIN_RATIO
+        ? BASE_DRAG + DRAG_PER_SPIN_RATIO * spinRatio
+        : MAX_DRAG;
+    const liftCoefficient =
+      spinRatio < MAX_LIFT_SPIN_RATIO
+        ? LIFT_SCALE * spinRatio ** LIFT_EXPONENT
+        : MAX_LIFT;
     const dragPerS = FORCE_FACTOR_PER_M * dragCoefficient * speedMps;
     const liftPerS = FORCE_FACTOR_PER_M * liftCoefficient * speedMps;
 
-    output.x = liftPerS * (axis.y * vz - axis.z * vy) - dragPerS * vx;
-    output.y = liftPerS * (axis.z * vx - axis.x * vz) - dragPerS * vy;
+    output.x = liftPerS * (axisY * vz - axisZ * vy) - dragPerS * vx;
+    output.y = liftPerS * (axisZ * vx - axisX * vz) - dragPerS * vy;
     output.z =
-      liftPerS * (axis.x * vy - axis.y * vx) - dragPerS * vz - GRAVITY_MPS2;
+      liftPerS * (axisX * vy - axisY * vx) - dragPerS * vz - GRAVITY_MPS2;
   };
 }

@@ -15,6 +15,7 @@ function createLaunchState({
   ballSpeedMph,
   launchDeg,
   startDirDeg,
+  spinRpm,
 }: LaunchConditions): State {
   const speedMps = ballSpeedMph * MPS_PER_MPH;
   const groundSpeedMps = speedMps * Math.cos(toRadians(launchDeg));
@@ -25,10 +26,11 @@ function createLaunchState({
     vx: groundSpeedMps * Math.cos(toRadians(startDirDeg)),
     vy: groundSpeedMps * Math.sin(toRadians(startDirDeg)),
     vz: speedMps * Math.sin(toRadians(launchDeg)),
+    spinRpm,
   };
 }
 
-function interpolateState(start: State, end: State, fraction: number): State {
+function interpolateState(start: State, end: State, fraction: number) {
   const interpolateField = (field: keyof State) =>
     start[field] + (end[field] - start[field]) * fraction;
   return {
@@ -61,10 +63,12 @@ export function integrateFlight(
     recordPosition(stepCount, state);
     // The two state objects alternate as input and output.
     const nextState = previousState;
-    advanceState(nextState, state, stepCount * timeStepS);
+    advanceState(nextState, state);
     previousState = state;
     state = nextState;
-    apexM = Math.max(apexM, state.z);
+    if (state.z > apexM) {
+      apexM = state.z;
+    }
     stepCount += 1;
   }
 

@@ -1,6 +1,7 @@
 // The stepper writes into preallocated objects: Hermes has no JIT, and allocating per step more than doubles the cost of a flight.
+import {type AccelerationFunction, SPIN_RETENTION_PER_S} from './aerodynamics';
 
-/** Position in m and velocity in m/s. */
+/** Position in m, velocity in m/s, and spin. */
 export interface State {
   x: number;
   y: number;
@@ -8,18 +9,10 @@ export interface State {
   vx: number;
   vy: number;
   vz: number;
+  spinRpm: number;
 }
 
-/** Writes the acceleration in m/s² at the velocity (vx, vy, vz) and timeS into output. */
-export type AccelerationFunction = (
-  output: {x: number; y: number; z: number},
-  vx: number,
-  vy: number,
-  vz: number,
-  timeS: number,
-) => void;
-
-/** Returns a classical fourth-order Runge-Kutta step, which writes the state at timeS + dt into output. */
+/** Returns a classical fourth-order Runge-Kutta step, which writes the state after dt into output. Spin uses its exact solution. */
 export function createRungeKuttaStepper(
   computeAcceleration: AccelerationFunction,
   dt: number,
@@ -30,13 +23,17 @@ export function createRungeKuttaStepper(
   const k4 = {...k1};
   const halfDt = dt / 2;
   const sixthDt = dt / 6;
+  const halfStepSpinRetention = SPIN_RETENTION_PER_S ** halfDt;
 
   // prettier-ignore
-  return (output: State, {x, y, z, vx, vy, vz}: State, timeS: number): void => {
-    computeAcceleration(k1, vx,                 vy,                 vz,                 timeS);
-    computeAcceleration(k2, vx + k1.x * halfDt, vy + k1.y * halfDt, vz + k1.z * halfDt, timeS + halfDt);
-    computeAcceleration(k3, vx + k2.x * halfDt, vy + k2.y * halfDt, vz + k2.z * halfDt, timeS + halfDt);
-    computeAcceleration(k4, vx + k3.x * dt,     vy + k3.y * dt,     vz + k3.z * dt,     timeS + dt);
+  return (output: State, {x, y, z, vx, vy, vz, spinRpm}: State): void => {
+    const middleSpinRpm = spinRpm * halfStepSpinRetention;
+    output.spinRpm = middleSpinRpm * halfStepSpinRetention;
+
+    computeAcceleration(k1, vx,                 vy,                 vz,                 spinRpm);
+    computeAcceleration(k2, vx + k1.x * halfDt, vy + k1.y * halfDt, vz + k1.z * halfDt, middleSpinRpm);
+    computeAcceleration(k3, vx + k2.x * halfDt, vy + k2.y * halfDt, vz + k2.z * halfDt, middleSpinRpm);
+    computeAcceleration(k4, vx + k3.x * dt,     vy + k3.y * dt,     vz + k3.z * dt,     output.spinRpm);
 
     output.vx = vx + sixthDt * (k1.x + 2 * (k2.x + k3.x) + k4.x);
     output.vy = vy + sixthDt * (k1.y + 2 * (k2.y + k3.y) + k4.y);
