@@ -23,21 +23,18 @@ const MAX_LIFT = 0.35;
 const MAX_DRAG_SPIN_RATIO = (MAX_DRAG - BASE_DRAG) / DRAG_PER_SPIN_RATIO;
 const MAX_LIFT_SPIN_RATIO = (MAX_LIFT / LIFT_SCALE) ** (1 / LIFT_EXPONENT);
 
-/** Writes the acceleration in m/s² at the velocity (vx, vy, vz) and spinRpm into output. */
-export type AccelerationFunction = (
-  output: {x: number; y: number; z: number},
-  vx: number,
-  vy: number,
-  vz: number,
-  spinRpm: number,
-) => void;
+export interface Vector {
+  x: number;
+  y: number;
+  z: number;
+}
 
 /** The unit vector perpendicular to the launch velocity, rotated about it by spinAxisDeg. */
-function computeSpinAxis({
+export function computeSpinAxis({
   launchDeg,
   startDirDeg,
   spinAxisDeg,
-}: LaunchConditions) {
+}: LaunchConditions): Vector {
   const launchRad = toRadians(launchDeg);
   const startRad = toRadians(startDirDeg);
   const cosTilt = Math.cos(toRadians(spinAxisDeg));
@@ -54,29 +51,31 @@ function computeSpinAxis({
   };
 }
 
-/** The ball's acceleration from gravity, drag (along -v) and Magnus lift (along axis × v). */
-export function createAccelerationFunction(
-  launchConditions: LaunchConditions,
-): AccelerationFunction {
-  const {x: axisX, y: axisY, z: axisZ} = computeSpinAxis(launchConditions);
+/** Writes into output the acceleration in m/s² from gravity, drag (along -v) and Magnus lift (along spinAxis × v). */
+export function computeAcceleration(
+  output: Vector,
+  vx: number,
+  vy: number,
+  vz: number,
+  spinRpm: number,
+  spinAxis: Vector,
+): void {
+  const {x: axisX, y: axisY, z: axisZ} = spinAxis;
+  const speedMps = Math.sqrt(vx * vx + vy * vy + vz * vz);
+  const spinRatio = (SURFACE_MPS_PER_RPM * spinRpm) / speedMps;
+  const dragCoefficient =
+    spinRatio < MAX_DRAG_SPIN_RATIO
+      ? BASE_DRAG + DRAG_PER_SPIN_RATIO * spinRatio
+      : MAX_DRAG;
+  const liftCoefficient =
+    spinRatio < MAX_LIFT_SPIN_RATIO
+      ? LIFT_SCALE * spinRatio ** LIFT_EXPONENT
+      : MAX_LIFT;
+  const dragPerS = FORCE_FACTOR_PER_M * dragCoefficient * speedMps;
+  const liftPerS = FORCE_FACTOR_PER_M * liftCoefficient * speedMps;
 
-  return (output, vx, vy, vz, spinRpm) => {
-    const speedMps = Math.sqrt(vx * vx + vy * vy + vz * vz);
-    const spinRatio = (SURFACE_MPS_PER_RPM * spinRpm) / speedMps;
-    const dragCoefficient =
-      spinRatio < MAX_DRAG_SPIN_RATIO
-        ? BASE_DRAG + DRAG_PER_SPIN_RATIO * spinRatio
-        : MAX_DRAG;
-    const liftCoefficient =
-      spinRatio < MAX_LIFT_SPIN_RATIO
-        ? LIFT_SCALE * spinRatio ** LIFT_EXPONENT
-        : MAX_LIFT;
-    const dragPerS = FORCE_FACTOR_PER_M * dragCoefficient * speedMps;
-    const liftPerS = FORCE_FACTOR_PER_M * liftCoefficient * speedMps;
-
-    output.x = liftPerS * (axisY * vz - axisZ * vy) - dragPerS * vx;
-    output.y = liftPerS * (axisZ * vx - axisX * vz) - dragPerS * vy;
-    output.z =
-      liftPerS * (axisX * vy - axisY * vx) - dragPerS * vz - GRAVITY_MPS2;
-  };
+  output.x = liftPerS * (axisY * vz - axisZ * vy) - dragPerS * vx;
+  output.y = liftPerS * (axisZ * vx - axisX * vz) - dragPerS * vy;
+  output.z =
+    liftPerS * (axisX * vy - axisY * vx) - dragPerS * vz - GRAVITY_MPS2;
 }
