@@ -67,6 +67,17 @@ test('closes the open row when another row is swiped', async ({page}) => {
   expect((await getRow(page, 1).boundingBox()).x).toBeLessThan(-100);
 });
 
+test('shows a newly saved shot in a list that was scrolled', async ({page}) => {
+  await openHistory(page, 30);
+  await getRow(page, 15).scrollIntoViewIfNeeded();
+
+  await pressControls(page, 'Simulator', 'Save');
+  await page.getByLabel('Shot name').fill('Newest');
+  await pressControls(page, 'Save', 'History');
+
+  await expect(page.getByText('Newest')).toBeInViewport();
+});
+
 test("keeps each tab's scroll position", async ({page}) => {
   await openHistory(page, 10);
   await getRow(page, 9).scrollIntoViewIfNeeded();

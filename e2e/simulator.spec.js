@@ -123,6 +123,16 @@ for (const width of [320, 360, 390]) {
   });
 }
 
+async function expectFieldAboveKeyboard(page, label) {
+  await expect(async () => {
+    const {y, height} = await getField(page, label).boundingBox();
+    expect(y + height).toBeLessThanOrEqual(
+      page.viewportSize().height - KEYBOARD_HEIGHT,
+    );
+  }).toPass();
+  await expect(getField(page, label)).toBeInViewport({ratio: 1});
+}
+
 for (const label of ['Face angle', 'Spin']) {
   test(`keeps the ${label} field above the keyboard at 320×568`, async ({
     page,
@@ -132,10 +142,18 @@ for (const label of ['Face angle', 'Spin']) {
 
     await getField(page, label).click();
 
-    await expect(async () => {
-      const {y, height} = await getField(page, label).boundingBox();
-      expect(y + height).toBeLessThanOrEqual(568 - KEYBOARD_HEIGHT);
-    }).toPass();
-    await expect(getField(page, label)).toBeInViewport({ratio: 1});
+    await expectFieldAboveKeyboard(page, label);
   });
 }
+
+test('keeps the active field above the keyboard when a tablet rotates', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 768, height: 1024});
+  await openApp(page, 'keyboard');
+  await getField(page, 'Spin').click();
+
+  await page.setViewportSize({width: 1024, height: 768});
+
+  await expectFieldAboveKeyboard(page, 'Spin');
+});

@@ -25,14 +25,16 @@ export function FormScrollView({
   const activeFieldRef = useLatestRef(activeField);
   const isKeyboardOpen = activeField !== null && keyboardHeight > 0;
 
-  useEffect(() => {
+  function scrollToActiveField() {
     if (isKeyboardOpen && contentRef.current) {
       activeField.viewRef.current?.measureLayout(
         contentRef.current,
         (_left, top) => scrollViewRef.current?.scrollTo({y: top - spacing.md}),
       );
     }
-  }, [activeField, isKeyboardOpen]);
+  }
+
+  useEffect(scrollToActiveField, [activeField, isKeyboardOpen]);
 
   useEffect(() => {
     if (isKeyboardOpen) {
@@ -56,6 +58,8 @@ export function FormScrollView({
       contentContainerStyle={isKeyboardOpen && {paddingBottom: keyboardHeight}}
       indicatorStyle="white"
       keyboardShouldPersistTaps="handled"
+      // A rotation moves the field within the content.
+      onContentSizeChange={scrollToActiveField}
       scrollEventThrottle={50}
       onScroll={({nativeEvent}) => {
         scrollOffsetRef.current = nativeEvent.contentOffset.y;

@@ -19,10 +19,12 @@ const SWIPE_HINT = (
 );
 
 export function ShotList(actions: ShotActions) {
-  const {shots, isFull, units, todayMs, onSwipeStart} = useShotListViewModel();
+  const {shots, listRef, isFull, units, todayMs, onSwipeStart} =
+    useShotListViewModel();
 
   return (
     <FlatList
+      ref={listRef}
       testID="shot-list"
       data={shots}
       renderItem={({item}) => (
