@@ -13,16 +13,19 @@ type TranslationKey = StringPaths<typeof en>;
 
 const i18n = new I18n({en});
 
-// The default compiles a regular expression for each placeholder on every call.
-i18n.interpolate = ({placeholder}, message, parameters) =>
-  message.replace(placeholder, (_match, name) => String(parameters[name]));
-
-/** Most lookups during a drag have no parameters. */
-const getStaticText = weakMapMemoize((key: TranslationKey) => i18n.t(key));
+// i18n.t is too slow for a drag: every call resolves the locale and compiles a regular expression for each placeholder.
+const getMessage = weakMapMemoize((key: TranslationKey): string =>
+  i18n.get(key),
+);
 
 export function translate(
   key: TranslationKey,
   parameters?: Record<string, string | number>,
 ): string {
-  return parameters ? i18n.t(key, parameters) : getStaticText(key);
+  const message = getMessage(key);
+  return parameters
+    ? message.replace(i18n.placeholder, (_match, name) =>
+        String(parameters[name]),
+      )
+    : message;
 }

@@ -1,3 +1,5 @@
+import type {TextPart} from './text';
+
 export type Handedness = 'right' | 'left';
 
 export type ClubId =
@@ -63,8 +65,16 @@ export interface Flight {
   flightTimeS: number;
 }
 
+/** Why the ball starts and curves as it does, in two lines. */
+export interface ShotCause {
+  faceToPathText: string;
+  toTargetParts: TextPart[];
+  /** Both lines as plain text. */
+  causeText: string;
+}
+
 /** An outcome in the range's frame: a positive lateral value is right of the target, for both hands. */
-export interface ShotResult extends Flight {
+export interface ShotResult extends Flight, ShotCause {
   /** Lateral offset of landingPoint from the start line. */
   curveM: number;
   startDirDeg: number;
@@ -73,7 +83,6 @@ export interface ShotResult extends Flight {
   sideSpinRpm: number;
   clubSpeedMph: number;
   label: string;
-  causeText: string;
 }
 
 export interface Shot {

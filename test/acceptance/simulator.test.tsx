@@ -9,6 +9,7 @@ import {
   getPathPoints,
   getShotLabel,
   getTraceTurnSign,
+  getStatValue,
 } from '../support/simulator';
 
 it('check 1: starts with a straight Driver that carries 230 to 270 yd', async () => {
@@ -18,8 +19,8 @@ it('check 1: starts with a straight Driver that carries 230 to 270 yd', async ()
   expect(getField('Face angle')).toHaveDisplayValue('0.0°');
   expect(getField('Swing path')).toHaveDisplayValue('0.0°');
   expect(getShotLabel()).toHaveTextContent('Straight');
-  expect(screen.getByLabelText('Offline: 0 yd')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Carry: 269 yd')).toBeOnTheScreen();
+  expect(getStatValue('Offline')).toHaveTextContent('0 yd');
+  expect(getStatValue('Carry')).toHaveTextContent('269 yd');
 });
 
 it('check 2: shows a Push-Fade that curves right for faceDeg +3', async () => {

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {State} from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -16,6 +16,11 @@ export function getShotLabel() {
   return screen.getByTestId('shot-label');
 }
 
+/** The value text of the result card's stat with the given name. */
+export function getStatValue(name) {
+  return within(screen.getByTestId(`${name} stat`)).getByText(/^\d/);
+}
+
 /** Types text into a field and leaves the field focused. */
 export function typeDraft(label, text) {
   fireEvent(getField(label), 'focus');
@@ -27,11 +32,14 @@ export function enterValue(label, text) {
   fireEvent(getField(label), 'submitEditing');
 }
 
+export function getNativeSlider(label) {
+  return screen.getByLabelText(label).findByType('RNCSlider');
+}
+
 /** Emits a native slider event: SlidingStart, ValueChange or SlidingComplete. */
 export function emitSliderEvent(label, eventName, stepIndex) {
-  const nativeSlider = screen.getByLabelText(label).findByType('RNCSlider');
   act(() =>
-    nativeSlider.props[`onRNCSlider${eventName}`]({
+    getNativeSlider(label).props[`onRNCSlider${eventName}`]({
       nativeEvent: {value: stepIndex},
     }),
   );

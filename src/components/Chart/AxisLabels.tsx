@@ -1,6 +1,6 @@
-import {memo} from 'react';
+import {View} from 'react-native';
 import {Text} from '../Text';
-import {styles} from './styles';
+import {AXIS_LABEL_SIZE, styles} from './styles';
 
 export interface AxisTick {
   label: string;
@@ -8,41 +8,45 @@ export interface AxisTick {
   position: number;
 }
 
-interface AxisLabelProps extends AxisTick {
+interface AxisLabelsProps {
   axis: 'left' | 'bottom';
-}
-
-const AxisLabel = memo(function AxisLabelView({
-  axis,
-  label,
-  position,
-}: AxisLabelProps) {
-  return (
-    <Text
-      variant="caption"
-      color="axisLabel"
-      style={
-        axis === 'left'
-          ? [styles.leftAxisLabel, {top: position}]
-          : [styles.bottomAxisLabel, {left: position}]
-      }>
-      {label}
-    </Text>
-  );
-});
-
-interface AxisLabelsProps extends Pick<AxisLabelProps, 'axis'> {
+  /** Equally spaced, in any order. */
   ticks: AxisTick[];
 }
 
-/** Native text, since SVG text reloads its typeface on every draw on Android. Rounded positions let most labels skip a re-render. */
+/**
+ * Native text, since SVG text reloads its typeface on every draw on Android.
+ * Flexbox distributes the labels, so a change of scale updates one view instead of every label.
+ */
 export function AxisLabels({axis, ticks}: AxisLabelsProps) {
-  return ticks.map(({label, position}, index) => (
-    <AxisLabel
-      key={index}
-      axis={axis}
-      label={label}
-      position={Math.round(position)}
-    />
-  ));
+  const sortedTicks = [...ticks].sort(
+    (first, second) => first.position - second.position,
+  );
+  const start = sortedTicks.at(0)?.position ?? 0;
+  const length = (sortedTicks.at(-1)?.position ?? 0) - start;
+
+  return (
+    <View
+      style={
+        axis === 'left'
+          ? [
+              styles.leftAxis,
+              {top: start, height: length + AXIS_LABEL_SIZE.height},
+            ]
+          : [
+              styles.bottomAxis,
+              {left: start, width: length + AXIS_LABEL_SIZE.width},
+            ]
+      }>
+      {sortedTicks.map(({label}, index) => (
+        <Text
+          key={index}
+          variant="caption"
+          color="axisLabel"
+          style={axis === 'bottom' && styles.bottomAxisLabel}>
+          {label}
+        </Text>
+      ))}
+    </View>
+  );
 }

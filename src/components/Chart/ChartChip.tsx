@@ -1,6 +1,15 @@
 import {memo} from 'react';
+import {CAPTION_CHARACTER_WIDTH} from '@/theme';
 import {Text} from '../Text';
-import {styles} from './styles';
+import {chipFrame, styles} from './styles';
+
+/** An upper bound, for positioning a chip before layout. */
+export function estimateChipWidth(text: string): number {
+  return (
+    text.length * CAPTION_CHARACTER_WIDTH +
+    2 * (chipFrame.paddingHorizontal + chipFrame.borderWidth)
+  );
+}
 
 interface ChartChipProps {
   text: string;

@@ -2,13 +2,17 @@ import type {PropsWithChildren} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg from 'react-native-svg';
 import type {Size} from '@/types/geometry';
+import {memoWithChildren} from '@/utils/memoWithChildren';
 
 interface ChartLayerProps extends PropsWithChildren {
   size: Size;
 }
 
 /** Android redraws a whole Svg on any change, so a chart keeps its grid and its flight in separate layers. */
-export function ChartLayer({size, children}: ChartLayerProps) {
+export const ChartLayer = memoWithChildren(function ChartLayerView({
+  size,
+  children,
+}: ChartLayerProps) {
   return (
     <Svg
       width={size.width}
@@ -17,4 +21,4 @@ export function ChartLayer({size, children}: ChartLayerProps) {
       {children}
     </Svg>
   );
-}
+});

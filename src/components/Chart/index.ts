@@ -1,9 +1,9 @@
 export {AxisLabels} from './AxisLabels';
-export {ChartChip, NoteChips} from './ChartChip';
+export {ChartChip, estimateChipWidth, NoteChips} from './ChartChip';
 export {ChartFrame} from './ChartFrame';
 export {ChartLayer} from './ChartLayer';
 export {GhostTrace, ShotTrace} from './FlightTraces';
-export {createGridPath, createLinePath} from './paths';
+export {createGridPath, createLinePath, createTrace} from './paths';
 export {chipFrame} from './styles';
 export {getTicks} from './ticks';
 export type {ShotChartProps} from './types';

@@ -1,7 +1,10 @@
 import {StyleSheet} from 'react-native';
 import {colors, radii, sizes, spacing, typography} from '@/theme';
 
-const BOTTOM_LABEL_WIDTH = 40;
+export const AXIS_LABEL_SIZE = {
+  width: 40,
+  height: typography.caption.lineHeight,
+};
 
 export const chipFrame = {
   backgroundColor: colors.chrome,
@@ -16,17 +19,19 @@ export const chipFrame = {
 
 export const styles = StyleSheet.create({
   frame: {overflow: 'hidden'},
-  leftAxisLabel: {
+  leftAxis: {
+    justifyContent: 'space-between',
     left: 10,
-    marginTop: -typography.caption.lineHeight / 2,
+    marginTop: -AXIS_LABEL_SIZE.height / 2,
     position: 'absolute',
   },
-  bottomAxisLabel: {
+  bottomAxis: {
     bottom: 2,
-    marginLeft: -BOTTOM_LABEL_WIDTH / 2,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginLeft: -AXIS_LABEL_SIZE.width / 2,
     position: 'absolute',
-    textAlign: 'center',
-    width: BOTTOM_LABEL_WIDTH,
   },
+  bottomAxisLabel: {textAlign: 'center', width: AXIS_LABEL_SIZE.width},
   chip: chipFrame,
 });

@@ -4,6 +4,7 @@ import {describeAngle, getLateralSign} from '@/features/shot';
 import {translate} from '@/i18n';
 import {colors} from '@/theme';
 import type {AngleName} from '@/types/shot';
+import {memoWithChildren} from '@/utils/memoWithChildren';
 import {
   ANGLE_MAGNIFICATION,
   type ImpactAngles,
@@ -20,6 +21,8 @@ const VIEW_BOX = [
   VIEW_BOX_SIZE,
 ].join(' ');
 
+const MemoSvg = memoWithChildren(Svg);
+const MemoGroup = memoWithChildren(G);
 const BALL = <Circle r={7} fill={colors.text} />;
 
 interface ImpactDiagramProps {
@@ -44,16 +47,16 @@ export function ImpactDiagram({
 
   return (
     <View accessible role="img" aria-label={description}>
-      <Svg width={size} height={size} viewBox={VIEW_BOX}>
+      <MemoSvg width={size} height={size} viewBox={VIEW_BOX}>
         <Dial />
-        <G testID="club" transform={getTransform(faceDeg)}>
+        <MemoGroup testID="club" transform={getTransform(faceDeg)}>
           <Club isActive={activeHandle === 'faceDeg'} />
-        </G>
-        <G transform={getTransform(pathDeg)}>
+        </MemoGroup>
+        <MemoGroup transform={getTransform(pathDeg)}>
           <PathArrow isActive={activeHandle === 'pathDeg'} />
-        </G>
+        </MemoGroup>
         {BALL}
-      </Svg>
+      </MemoSvg>
     </View>
   );
 }

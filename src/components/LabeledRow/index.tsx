@@ -2,6 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {typography} from '@/theme';
 import {useFontScale} from '@/theme/useFontScale';
+import {memoWithChildren} from '@/utils/memoWithChildren';
 import {Text} from '../Text';
 import {styles} from './styles';
 
@@ -20,7 +21,7 @@ interface LabeledRowProps extends PropsWithChildren {
 }
 
 /** A label beside its control. Large system text wraps the control onto its own line. */
-export function LabeledRow({
+export const LabeledRow = memoWithChildren(function LabeledRowView({
   label,
   caption,
   controlWidth = DEFAULT_CONTROL_WIDTH,
@@ -47,4 +48,4 @@ export function LabeledRow({
       </View>
     </View>
   );
-}
+});

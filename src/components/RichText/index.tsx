@@ -1,6 +1,5 @@
-import {Text as NativeText} from 'react-native';
 import type {TextPart} from '@/types/text';
-import {Text, type TextProps} from '../Text';
+import {Text, type TextProps, TextSpan} from '../Text';
 import {styles} from './styles';
 
 interface RichTextProps extends Omit<TextProps, 'children'> {
@@ -12,9 +11,9 @@ export function RichText({parts, ...props}: RichTextProps) {
     <Text {...props}>
       {parts.map(({text, tone}, index) =>
         tone ? (
-          <NativeText key={index} style={styles[tone]}>
+          <TextSpan key={index} style={styles[tone]}>
             {text}
-          </NativeText>
+          </TextSpan>
         ) : (
           text
         ),

@@ -1,6 +1,7 @@
 import NativeSlider from '@react-native-community/slider';
-import {useRef} from 'react';
+import {memo, useRef, useState} from 'react';
 import {type AccessibilityActionEvent, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {type ColorName, colors} from '@/theme';
 import type {NumericRange} from '@/types/numericRange';
 import {snapToRange} from '@/utils/math';
@@ -15,6 +16,9 @@ const ACCESSIBILITY_ACTIONS = [
   {name: 'activate'},
 ];
 const ignoreActivation = () => {};
+
+const MemoSlider = memo(NativeSlider);
+const CENTER_MARK = <View style={styles.centerMark} />;
 
 interface SliderProps {
   label: string;
@@ -43,6 +47,8 @@ export function Slider({
 }: SliderProps) {
   const activeField = useActiveField();
   const dragRef = useRef<{hasMoved: boolean} | null>(null);
+  // The native slider moves its own thumb during a drag, so its props stay fixed until the release.
+  const [dragStartValue, setDragStartValue] = useState<number | null>(null);
   const scheduleChange = useFrameThrottle(onChange);
 
   const getStepIndex = (rangeValue: number) =>
@@ -50,10 +56,11 @@ export function Slider({
   const getRangeValue = (stepIndex: number) =>
     snapToRange(range.min + stepIndex * range.step, range);
 
-  function handleDragStart() {
+  const handleDragStart = useLatestCallback(() => {
     activeField?.finishEditing();
     dragRef.current = {hasMoved: false};
-  }
+    setDragStartValue(value);
+  });
 
   function commitStepIndex(stepIndex: number) {
     scheduleChange.cancel();
@@ -61,7 +68,7 @@ export function Slider({
     onCommit();
   }
 
-  function handleValueChange(stepIndex: number) {
+  const handleValueChange = useLatestCallback((stepIndex: number) => {
     if (dragRef.current) {
       dragRef.current.hasMoved = true;
       scheduleChange(getRangeValue(stepIndex));
@@ -69,15 +76,16 @@ export function Slider({
       // Hardware keys emit no onSlidingStart or onSlidingComplete.
       commitStepIndex(stepIndex);
     }
-  }
+  });
 
-  function handleDragEnd(stepIndex: number) {
+  const handleDragEnd = useLatestCallback((stepIndex: number) => {
     // Without movement, stepIndex predates any typed value that handleDragStart applied.
     if (dragRef.current?.hasMoved) {
       commitStepIndex(stepIndex);
     }
     dragRef.current = null;
-  }
+    setDragStartValue(null);
+  });
 
   function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent) {
     if (activeField) {
@@ -101,15 +109,15 @@ export function Slider({
       onAccessibilityAction={handleAccessibilityAction}
       onAccessibilityTap={ignoreActivation}
       style={styles.container}>
-      {isCentered && <View style={styles.centerMark} />}
-      <NativeSlider
+      {isCentered && CENTER_MARK}
+      <MemoSlider
         aria-hidden
         importantForAccessibility="no-hide-descendants"
         tapToSeek
         step={1}
         minimumValue={0}
         maximumValue={getStepIndex(range.max)}
-        value={getStepIndex(value)}
+        value={getStepIndex(dragStartValue ?? value)}
         minimumTrackTintColor={isCentered ? colors.track : colors.primary}
         maximumTrackTintColor={colors.track}
         thumbTintColor={colors[thumbColor]}

@@ -1,10 +1,11 @@
-import {Platform, TextInput, View} from 'react-native';
-import Animated from 'react-native-reanimated';
+import {Platform, TextInput} from 'react-native';
 import {translate} from '@/i18n';
 import {colors, maxFontScales} from '@/theme';
+import {MemoView} from '../MemoView';
 import {Text} from '../Text';
 import {FocusOverlay} from './FocusOverlay';
 import {StepButton} from './StepButton';
+import {StepperFrame} from './StepperFrame';
 import {styles} from './styles';
 import type {StepperProps} from './types';
 import {useRejectionFeedback} from './useRejectionFeedback';
@@ -19,7 +20,7 @@ const SIGNED_KEYBOARD_TYPE =
 /** A numeric field between a decrease and an increase button. */
 export function Stepper(props: StepperProps) {
   const {label, value, range, caption, captionColor, formatValue} = props;
-  const {limitsHint, shakeStyle, showRejection} = useRejectionFeedback(props);
+  const {limitsHint, shakeOffset, showRejection} = useRejectionFeedback(props);
   const state = useStepperState(props, showRejection);
   const valueText = formatValue(value);
   const visibleCaption = limitsHint ?? caption;
@@ -28,10 +29,11 @@ export function Stepper(props: StepperProps) {
     Platform.OS === 'ios' && state.isEditing && state.draftText === null;
 
   return (
-    <Animated.View
-      ref={state.viewRef}
+    <StepperFrame
       testID={`${label} stepper`}
-      style={[styles.stepper, state.isEditing && styles.editing, shakeStyle]}>
+      viewRef={state.viewRef}
+      isEditing={state.isEditing}
+      shakeOffset={shakeOffset}>
       <StepButton
         label={label}
         direction={-1}
@@ -74,15 +76,15 @@ export function Stepper(props: StepperProps) {
         onStepEnd={state.onStepEnd}
       />
       {visibleCaption !== undefined && (
-        <View style={styles.caption}>
+        <MemoView style={styles.caption}>
           <Text
             variant="caption"
             color={limitsHint ? 'tracer' : captionColor}
             maxFontSizeMultiplier={maxFontScales.pinned}>
             {visibleCaption}
           </Text>
-        </View>
+        </MemoView>
       )}
-    </Animated.View>
+    </StepperFrame>
   );
 }

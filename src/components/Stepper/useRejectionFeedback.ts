@@ -1,6 +1,5 @@
 import {useCallback, useEffect, useState} from 'react';
 import {
-  useAnimatedStyle,
   useSharedValue,
   withSequence,
   withTiming,
@@ -18,10 +17,7 @@ const HINT_DURATION_MS = 2500;
 export function useRejectionFeedback(props: StepperProps) {
   const propsRef = useLatestRef(props);
   const [hint, setHint] = useState<{limits: string} | null>(null);
-  const offsetX = useSharedValue(0);
-  const shakeStyle = useAnimatedStyle(() => ({
-    transform: [{translateX: offsetX.get()}],
-  }));
+  const shakeOffset = useSharedValue(0);
 
   useEffect(() => {
     if (hint) {
@@ -38,14 +34,14 @@ export function useRejectionFeedback(props: StepperProps) {
     });
     setHint({limits});
     announceText(translate('common.stepper.rejected', {limits}));
-    offsetX.set(
+    shakeOffset.set(
       withSequence(
         ...SHAKE_OFFSETS.map(offset =>
           withTiming(offset, {duration: SHAKE_STEP_DURATION_MS}),
         ),
       ),
     );
-  }, [propsRef, offsetX]);
+  }, [propsRef, shakeOffset]);
 
-  return {limitsHint: hint?.limits, shakeStyle, showRejection};
+  return {limitsHint: hint?.limits, shakeOffset, showRejection};
 }

@@ -1,10 +1,13 @@
-import {createContext, memo, useContext} from 'react';
+import {createContext, useContext} from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
 import {type ColorName, maxFontScales, type TextVariant} from '@/theme';
+import {memoWithChildren} from '@/utils/memoWithChildren';
 import {colorStyles, variantStyles} from './styles';
+
+export {TextSpan} from './TextSpan';
 
 /** The upper bound on the system font scale for every Text below it. A value of 1 disables scaling. */
 export const MaxFontScaleContext = createContext<number>(maxFontScales.content);
@@ -14,7 +17,7 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-export const Text = memo(function TextView({
+export const Text = memoWithChildren(function TextView({
   variant,
   color = 'text',
   style,

@@ -18,6 +18,7 @@ const MIN_LABEL_Y = 14;
 /** In the displayed distance unit. */
 const STRIPE_LENGTH = 25;
 
+const MemoLine = memo(Line);
 const ROUGH = <Rect width="100%" height="100%" fill={colors.rough} />;
 
 interface TopDownGridProps extends GroundExtents {
@@ -74,7 +75,7 @@ export const TopDownGrid = memo(function TopDownGridView({
     <>
       <ChartLayer size={size}>
         {ROUGH}
-        <Line
+        <MemoLine
           {...targetLine}
           stroke={colors.fairway}
           strokeWidth={fairwayWidth}
@@ -89,7 +90,7 @@ export const TopDownGrid = memo(function TopDownGridView({
           d={createGridPath(downrangeTicks, MARGIN.side, size.width)}
           stroke={colors.gridLine}
         />
-        <Line {...targetLine} stroke={colors.targetLine} />
+        <MemoLine {...targetLine} stroke={colors.targetLine} />
       </ChartLayer>
       <AxisLabels axis="left" ticks={downrangeTicks} />
       <AxisLabels axis="bottom" ticks={[unitTick, ...lateralTicks]} />

@@ -5,7 +5,7 @@ import {colors} from '@/theme';
 import type {Size} from '@/types/geometry';
 import type {Units} from '@/types/settings';
 import type {GroundTrack} from '@/types/shot';
-import {ChartLayer, createLinePath, ShotTrace} from '../Chart';
+import {ChartLayer, createLinePath, createTrace, ShotTrace} from '../Chart';
 import {createTopDownScales, type GroundExtents} from './scales';
 import {TopDownGrid} from './TopDownGrid';
 
@@ -31,8 +31,7 @@ export function TopDownPlot({
   children,
 }: TopDownPlotProps) {
   const {toScreenPoint} = createTopDownScales(extents, size);
-  const points = track.points.map(toScreenPoint);
-  const tee = toScreenPoint({x: 0, y: 0});
+  const trace = createTrace(track.points.map(toScreenPoint));
   const startLineEnd = toScreenPoint(
     getStartLinePoint(track.startDirDeg, track.landingPoint.x),
   );
@@ -47,18 +46,18 @@ export function TopDownPlot({
       />
       <ChartLayer size={size}>
         <Path
-          d={createLinePath([...points, startLineEnd])}
+          d={`${trace.path}L${startLineEnd.x},${startLineEnd.y}`}
           fill={colors.tracer}
           fillOpacity={0.14}
         />
         <Path
-          d={createLinePath([tee, startLineEnd])}
+          d={createLinePath([trace.tee, startLineEnd])}
           stroke={colors.startLine}
           strokeWidth={1.5}
           strokeDasharray="2 4"
         />
         {children}
-        <ShotTrace points={points} />
+        <ShotTrace {...trace} />
       </ChartLayer>
     </>
   );

@@ -1,5 +1,5 @@
 import {translate} from '@/i18n';
-import type {ShotInputs} from '@/types/shot';
+import type {ShotCause, ShotInputs} from '@/types/shot';
 import type {TextPart} from '@/types/text';
 import {joinTextParts, parseTextParts} from '@/utils/textParts';
 import {describeAngle, describeSide} from './directions';
@@ -7,7 +7,7 @@ import {getLateralSign} from './handedness';
 import {classifyCurve} from './label';
 
 /** "Face 3.0° open to path → fades right" */
-export function describeFaceToPath(inputs: ShotInputs): string {
+function describeFaceToPath(inputs: ShotInputs): string {
   const faceToPathDeg = inputs.faceDeg - inputs.pathDeg;
   if (faceToPathDeg === 0) {
     return translate('shot.cause.squareToPath');
@@ -20,7 +20,7 @@ export function describeFaceToPath(inputs: ShotInputs): string {
 }
 
 /** "Face 3.0° open and path square to the target" */
-export function describeToTarget({faceDeg, pathDeg}: ShotInputs): TextPart[] {
+function describeToTarget({faceDeg, pathDeg}: ShotInputs): TextPart[] {
   return parseTextParts(
     translate('shot.cause.toTarget', {
       face: describeAngle('faceDeg', faceDeg),
@@ -29,6 +29,12 @@ export function describeToTarget({faceDeg, pathDeg}: ShotInputs): TextPart[] {
   );
 }
 
-export function getCauseText(inputs: ShotInputs): string {
-  return `${describeFaceToPath(inputs)}\n${joinTextParts(describeToTarget(inputs))}`;
+export function describeCause(inputs: ShotInputs): ShotCause {
+  const faceToPathText = describeFaceToPath(inputs);
+  const toTargetParts = describeToTarget(inputs);
+  return {
+    faceToPathText,
+    toTargetParts,
+    causeText: `${faceToPathText}\n${joinTextParts(toTargetParts)}`,
+  };
 }

@@ -1,4 +1,3 @@
-export {describeFaceToPath, describeToTarget} from './cause';
 export {createClubInputs} from './clubInputs';
 export {describeCarryChange, describeDifference} from './comparison';
 export {

@@ -8,7 +8,7 @@ import {
 } from '@/physics';
 import type {Flight, Shot, ShotInputs, ShotResult} from '@/types/shot';
 import {toRadians} from '@/utils/math';
-import {getCauseText} from './cause';
+import {describeCause} from './cause';
 import {getStartLinePoint} from './ground';
 import {getLateralSign} from './handedness';
 import {getShotLabel} from './label';
@@ -47,7 +47,7 @@ export function simulateShot(inputs: ShotInputs): ShotResult {
       inputs.ballSpeedMph / CLUB_PRESETS[inputs.clubId].smashFactor,
     ),
     label: getShotLabel(inputs),
-    causeText: getCauseText(inputs),
+    ...describeCause(inputs),
   };
 }
 

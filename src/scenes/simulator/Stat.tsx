@@ -7,11 +7,11 @@ interface StatProps extends PropsWithChildren {
   style: StyleProp<ViewStyle>;
 }
 
-/** A name above a Quantity. Screen readers skip the name, which the Quantity's label includes. */
+/** A name above a Quantity; screen readers speak the two as one element. */
 export function Stat({name, style, children}: StatProps) {
   return (
-    <View style={style}>
-      <Text aria-hidden variant="caption" color="textMuted" numberOfLines={1}>
+    <View accessible testID={`${name} stat`} style={style}>
+      <Text variant="caption" color="textMuted" numberOfLines={1}>
         {name}
       </Text>
       {children}

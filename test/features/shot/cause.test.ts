@@ -1,5 +1,4 @@
-import {describeFaceToPath, describeToTarget} from '@/features/shot';
-import {createInputs, createShot} from '../../support/shots';
+import {createShot} from '../../support/shots';
 
 it.each([
   [{faceDeg: 2, pathDeg: 2}, 'Face square to path → no curve'],
@@ -10,16 +9,18 @@ it.each([
   [{faceDeg: -8}, 'Face 8.0° closed to path → hooks left'],
   [{faceDeg: 3, handedness: 'left'}, 'Face 3.0° open to path → fades left'],
 ])('describes %j as "%s"', (overrides, expectedText) => {
-  expect(describeFaceToPath(createInputs(overrides))).toBe(expectedText);
+  expect(createShot(overrides).result.faceToPathText).toBe(expectedText);
 });
 
 it('assigns the face and path tones in the second line', () => {
-  expect(describeToTarget(createInputs({faceDeg: -1.5, pathDeg: -4}))).toEqual([
-    {text: 'Face 1.5° closed', tone: 'face'},
-    {text: ' and '},
-    {text: 'path 4.0° out-to-in', tone: 'path'},
-    {text: ' to the target'},
-  ]);
+  expect(createShot({faceDeg: -1.5, pathDeg: -4}).result.toTargetParts).toEqual(
+    [
+      {text: 'Face 1.5° closed', tone: 'face'},
+      {text: ' and '},
+      {text: 'path 4.0° out-to-in', tone: 'path'},
+      {text: ' to the target'},
+    ],
+  );
 });
 
 it('joins both lines in causeText', () => {

@@ -6,6 +6,7 @@ import {
   getField,
   getPathPoints,
   typeDraft,
+  getStatValue,
 } from '../../support/simulator';
 import {createStorageWith} from '../../support/storedData';
 
@@ -24,7 +25,7 @@ it('takes a right-handed slicer from a fresh install to a corrected shot beside 
     'Try it on the Simulator',
   );
 
-  expect(screen.getByLabelText(/^Offline: [0-3] yd/)).toBeOnTheScreen();
+  expect(getStatValue('Offline')).toHaveTextContent(/^[0-3] yd/);
   expect(screen.getByText('Ghost: Pull-Slice')).toBeOnTheScreen();
   expect(getControl('Unpin ghost')).toBeOnTheScreen();
 });
@@ -44,7 +45,7 @@ it('takes a left-handed hook in meters to a corrected shot beside the pinned mis
   );
 
   const ghostPoints = getPathPoints('ghost-trace');
-  expect(screen.getByLabelText(/^Offline: [0-3] m/)).toBeOnTheScreen();
+  expect(getStatValue('Offline')).toHaveTextContent(/^[0-3] m/);
   expect(
     screen.getByText(/^\+\d+ m carry · \d+ m less offline$/),
   ).toBeOnTheScreen();

@@ -8,6 +8,7 @@ import {
   enterValue,
   getField,
   getPathPoints,
+  getStatValue,
 } from '../../support/simulator';
 
 it.each([
@@ -20,7 +21,7 @@ it.each([
   async (country, isMetric, expectedCarry) => {
     await renderApp({locale: createFakeLocale(country, isMetric)});
 
-    expect(screen.getByLabelText(`Carry: ${expectedCarry}`)).toBeOnTheScreen();
+    expect(getStatValue('Carry')).toHaveTextContent(expectedCarry);
   },
 );
 
@@ -29,7 +30,7 @@ it('ignores the locale after the first launch', async () => {
 
   await relaunchApp({...services, locale: createFakeLocale('DE', true)});
 
-  expect(screen.getByLabelText('Carry: 269 yd')).toBeOnTheScreen();
+  expect(getStatValue('Carry')).toHaveTextContent('269 yd');
 });
 
 it.each(['Top-down', 'Side'])(
@@ -140,7 +141,7 @@ describe('a driver speed of 94 mph', () => {
   ])('scales what %s loads', async (controlName, expectedCarry) => {
     await pressControls('Done', controlName);
 
-    expect(screen.getByLabelText(`Carry: ${expectedCarry}`)).toBeOnTheScreen();
+    expect(getStatValue('Carry')).toHaveTextContent(expectedCarry);
   });
 
   it('scales the shot at the next launch', async () => {

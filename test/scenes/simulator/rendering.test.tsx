@@ -8,7 +8,12 @@ import {ResultCard} from '@/scenes/simulator/result-card/ResultCard';
 import {SaveButton} from '@/scenes/simulator/save-button';
 import {TopDownChart} from '@/scenes/simulator/top-down-chart';
 import {renderApp} from '../../support/renderApp';
-import {moveSlider} from '../../support/simulator';
+import {
+  dragSlider,
+  enterValue,
+  getNativeSlider,
+  moveSlider,
+} from '../../support/simulator';
 
 const OBSERVED_COMPONENTS = [
   SegmentedControl,
@@ -38,6 +43,23 @@ it('re-renders only the chart, the result card and the spin controls for a chang
   expect(
     renderedInstances.map(({type, props}) => props.label ?? type.name),
   ).toEqual(['TopDownChart', 'ResultCard', 'Spin']);
+});
+
+it('does not change the value prop of a slider during its own drag', async () => {
+  await renderApp();
+
+  await moveSlider('Face angle', [44, 50]);
+
+  expect(getNativeSlider('Face angle')).toHaveProp('value', 40);
+});
+
+it('moves the thumb to a value that is typed after a drag', async () => {
+  await renderApp();
+  await dragSlider('Face angle', [44, 50]);
+
+  enterValue('Face angle', '-10');
+
+  expect(getNativeSlider('Face angle')).toHaveProp('value', 20);
 });
 
 it.each([

@@ -1,13 +1,7 @@
 import {View} from 'react-native';
-import {ChartChip} from '@/components/Chart';
+import {ChartChip, estimateChipWidth} from '@/components/Chart';
 import type {Handle} from '@/components/DragSurface';
-import {
-  CAPTION_CHARACTER_WIDTH,
-  type ColorName,
-  colors,
-  sizes,
-  spacing,
-} from '@/theme';
+import {type ColorName, colors, sizes} from '@/theme';
 import type {ScreenPoint} from '@/types/geometry';
 import {HALO_RADIUS, styles} from './styles';
 
@@ -65,8 +59,7 @@ export function HandleMarker({
   chipSide,
   chartWidth,
 }: HandleMarkerProps) {
-  const chipWidth =
-    text.length * CAPTION_CHARACTER_WIDTH + 2 * (spacing.sm + sizes.border);
+  const chipWidth = estimateChipWidth(text);
   const circleStyle = {
     backgroundColor: colors[color],
     left: handle.x,

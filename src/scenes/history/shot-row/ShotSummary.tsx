@@ -24,6 +24,7 @@ export function ShotSummary({
   units,
   todayMs,
 }: ShotSummaryProps) {
+  const carry = formatDistance(carryM, units);
   return (
     <Panel style={styles.summary}>
       <ShotThumbnail inputs={inputs} size={sizes.thumbnail} />
@@ -33,9 +34,9 @@ export function ShotSummary({
             {name}
           </Text>
           <Quantity
-            name={translate('shot.stats.carry')}
+            aria-label={translate('charts.carry', {distance: carry})}
             variant="title"
-            value={formatDistance(carryM, units)}
+            value={carry}
           />
         </View>
         <View style={styles.line}>

@@ -33,7 +33,9 @@ export function ChartPanel({size}: ChartPanelProps) {
   return (
     <MaxFontScaleContext value={maxFontScales.pinned}>
       <Panel testID="chart-panel">
-        <CurrentChart size={size} />
+        <View collapsable={false} style={size}>
+          <CurrentChart size={size} />
+        </View>
         <View style={styles.legend}>
           <CurrentLegend />
         </View>

@@ -1,5 +1,5 @@
-import {View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
+import {MemoView} from '@/components/MemoView';
 import {RichText} from '@/components/RichText';
 import {Text} from '@/components/Text';
 import {describeDifference, describeClubAndLabel} from '@/features/shot';
@@ -50,14 +50,14 @@ export function GhostLegend({
     : [];
 
   return (
-    <View style={styles.legend}>
+    <MemoView style={styles.legend}>
       {DASH_SAMPLE}
-      <View accessible style={styles.texts}>
+      <MemoView accessible style={styles.texts}>
         <Text variant="caption" style={styles.text} color="ghost">
           {ghost ? describeGhost(ghost, shot) : placeholder}
         </Text>
         {differenceParts.length > 0 && (
-          <View style={styles.difference}>
+          <MemoView style={styles.difference}>
             <Text variant="caption" style={styles.text}>
               {translate('simulator.legend.differencePrefix')}
             </Text>
@@ -66,9 +66,9 @@ export function GhostLegend({
               style={styles.text}
               parts={differenceParts}
             />
-          </View>
+          </MemoView>
         )}
-      </View>
-    </View>
+      </MemoView>
+    </MemoView>
   );
 }

@@ -1,6 +1,6 @@
-import {View} from 'react-native';
 import {DragSurface} from '@/components/DragSurface';
 import {ImpactDiagram} from '@/components/ImpactDiagram';
+import {MemoView} from '@/components/MemoView';
 import {useDiagramViewModel} from './useDiagramViewModel';
 
 interface DraggableDiagramProps {
@@ -10,9 +10,9 @@ interface DraggableDiagramProps {
 export function DraggableDiagram({size}: DraggableDiagramProps) {
   const {angles, activeHandle, ...dragProps} = useDiagramViewModel(size);
   return (
-    <View>
+    <MemoView>
       <ImpactDiagram angles={angles} size={size} activeHandle={activeHandle} />
       <DragSurface testID="impact-diagram" {...dragProps} />
-    </View>
+    </MemoView>
   );
 }

@@ -1,5 +1,5 @@
-import {View} from 'react-native';
 import {LabeledRow} from '@/components/LabeledRow';
+import {MemoView} from '@/components/MemoView';
 import {Slider} from '@/components/Slider';
 import {Stepper} from '@/components/Stepper';
 import type {InputName} from '@/types/shot';
@@ -12,11 +12,11 @@ interface InputRowProps {
 export function InputRow({name}: InputRowProps) {
   const {label, caption, stepperProps, sliderProps} = useInputViewModel(name);
   return (
-    <View>
+    <MemoView>
       <LabeledRow label={label} caption={caption}>
         <Stepper {...stepperProps} />
       </LabeledRow>
       <Slider {...sliderProps} />
-    </View>
+    </MemoView>
   );
 }

@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import type {ShotChartProps} from '@/components/Chart';
 import {CameraControls} from './CameraControls';
 import {PlayButton} from './PlayButton';
@@ -11,7 +10,7 @@ export function LiveRange(props: ShotChartProps) {
     useLiveRangeViewModel(props);
 
   return (
-    <View collapsable={false}>
+    <>
       <RangeFrame {...props} framing={framing}>
         {isCanvasMounted && (
           <RangeCanvas
@@ -27,6 +26,6 @@ export function LiveRange(props: ShotChartProps) {
       </RangeFrame>
       <CameraControls />
       <PlayButton isPlaying={playback.isPlaying} onPress={playback.onToggle} />
-    </View>
+    </>
   );
 }

@@ -1,28 +1,21 @@
 import {Canvas, type Frameloop} from '@react-three/fiber/native';
 import {useLayoutEffect, useMemo, useState} from 'react';
-import {createStore, type StoreApi, useStore} from 'zustand';
-import {RangeScene, type RangeSceneProps} from './objects';
+import {createStore} from 'zustand';
+import {RangeScene} from './objects';
+import type {SceneState} from './sceneState';
 
-interface ConnectedSceneProps {
-  propsStore: StoreApi<RangeSceneProps>;
-}
-
-function ConnectedScene({propsStore}: ConnectedSceneProps) {
-  return <RangeScene {...useStore(propsStore)} />;
-}
-
-interface RangeCanvasProps extends RangeSceneProps {
+interface RangeCanvasProps extends SceneState {
   frameloop: Frameloop;
 }
 
-/** The scene receives its props through a store, because every render of Canvas traverses the whole React tree. */
-export function RangeCanvas({frameloop, ...sceneProps}: RangeCanvasProps) {
-  const [propsStore] = useState(() => createStore(() => sceneProps));
+/**
+ * The scene receives its state through a store, because every render of Canvas traverses the whole React tree.
+ * Canvas also re-renders for a change in any ancestor context, so no ancestor may use memoWithChildren.
+ */
+export function RangeCanvas({frameloop, ...sceneState}: RangeCanvasProps) {
+  const [store] = useState(() => createStore(() => sceneState));
 
-  useLayoutEffect(
-    () => propsStore.setState(sceneProps),
-    [propsStore, sceneProps],
-  );
+  useLayoutEffect(() => store.setState(sceneState), [store, sceneState]);
 
   return useMemo(
     () => (
@@ -31,9 +24,9 @@ export function RangeCanvas({frameloop, ...sceneProps}: RangeCanvasProps) {
         frameloop={frameloop}
         collapsable={false}
         pointerEvents="none">
-        <ConnectedScene propsStore={propsStore} />
+        <RangeScene store={store} />
       </Canvas>
     ),
-    [frameloop, propsStore],
+    [frameloop, store],
   );
 }

@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
-import {View} from 'react-native';
 import {ChartFrame, NoteChips, type ShotChartProps} from '@/components/Chart';
+import {MemoView} from '@/components/MemoView';
 import {describeFinish} from '@/features/shot';
 import {translate} from '@/i18n';
 import {formatDistance, formatHeight} from '@/utils/format';
@@ -34,9 +34,9 @@ export function RangeFrame({
     <ChartFrame size={size} description={description} notes={notes}>
       {children}
       <DistanceMarkers {...framing} shot={shot} ghost={ghost} />
-      <View style={styles.notes}>
+      <MemoView style={styles.notes}>
         <NoteChips notes={notes} />
-      </View>
+      </MemoView>
     </ChartFrame>
   );
 }

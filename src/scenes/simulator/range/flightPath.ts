@@ -1,17 +1,29 @@
-import {scaleLinear} from 'd3-scale';
-import type {Vector3} from 'three';
+import {MathUtils, type Vector3} from 'three';
 import type {FlightPoint} from '@/types/shot';
 import {type RangeCamera, toWorldPoint} from './camera';
 
 /** Odd, so that a dashed line begins and ends with a dash. */
 const SEGMENT_COUNT = 55;
 
-function interpolatePoint(points: Vector3[], fractionalIndex: number): Vector3 {
-  const index = Math.min(Math.floor(fractionalIndex), points.length - 2);
-  return points[index]!.clone().lerp(
+/** The angle that the line of sight from eye sweeps between the first point and each point. */
+function getCumulativeAnglesRad(points: Vector3[], eye: Vector3): number[] {
+  const directions = points.map(point => point.clone().sub(eye).normalize());
+  let totalAngleRad = 0;
+  return directions.map((direction, index) => {
+    totalAngleRad += direction.distanceTo(directions[Math.max(0, index - 1)]!);
+    return totalAngleRad;
+  });
+}
+
+/** The start of a polyline, up to the given fraction of its indices. The result has at least two points. */
+function truncateLine(points: Vector3[], fraction: number): Vector3[] {
+  const endIndex = fraction * (points.length - 1);
+  const index = Math.min(Math.floor(endIndex), points.length - 2);
+  const endPoint = points[index]!.clone().lerp(
     points[index + 1]!,
-    fractionalIndex - index,
+    endIndex - index,
   );
+  return [...points.slice(0, index + 1), endPoint];
 }
 
 /**
@@ -22,25 +34,27 @@ export function resampleFlight(
   flightPoints: FlightPoint[],
   camera: RangeCamera,
   progress = 1,
-) {
-  const worldPoints = flightPoints.map(toWorldPoint);
-  const directions = worldPoints.map(point =>
-    point.clone().sub(camera.perspectiveCamera.position).normalize(),
+): Vector3[] {
+  const points = truncateLine(flightPoints.map(toWorldPoint), progress);
+  const anglesRad = getCumulativeAnglesRad(
+    points,
+    camera.perspectiveCamera.position,
   );
-  let totalAngleRad = 0;
-  const cumulativeAnglesRad = directions.map((direction, index) => {
-    totalAngleRad += direction.distanceTo(directions[index - 1] ?? direction);
-    return totalAngleRad;
-  });
+  const segmentAngleRad = anglesRad.at(-1)! / SEGMENT_COUNT;
+  const samples: Vector3[] = [];
 
-  const angleToIndex = scaleLinear(cumulativeAnglesRad, worldPoints.keys());
-  const endIndex = progress * (worldPoints.length - 1);
-  const segmentAngleRad = angleToIndex.invert(endIndex) / SEGMENT_COUNT;
-
-  return {
-    points: Array.from({length: SEGMENT_COUNT + 1}, (_, index) =>
-      interpolatePoint(worldPoints, angleToIndex(index * segmentAngleRad)),
-    ),
-    endPoint: interpolatePoint(worldPoints, endIndex),
-  };
+  let index = 0;
+  while (samples.length < SEGMENT_COUNT) {
+    const angleRad = samples.length * segmentAngleRad;
+    while (anglesRad[index + 1]! < angleRad) {
+      index += 1;
+    }
+    const fraction = MathUtils.inverseLerp(
+      anglesRad[index]!,
+      anglesRad[index + 1]!,
+      angleRad,
+    );
+    samples.push(points[index]!.clone().lerp(points[index + 1]!, fraction));
+  }
+  return [...samples, points.at(-1)!];
 }

@@ -20,7 +20,9 @@ export function computeFraming(
     ...shot.result.points,
     ...(ghost?.result.points ?? []),
     ...markers.flatMap(marker =>
-      FRAMED_ARC_FRACTIONS.map(fraction => getArcPoint(marker, fraction)),
+      FRAMED_ARC_FRACTIONS.map(fraction =>
+        getArcPoint(marker.distanceM, fraction),
+      ),
     ),
   ];
   return {

@@ -1,6 +1,5 @@
 import {lazy, Suspense} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {View} from 'react-native';
 import type {ShotChartProps} from '@/components/Chart';
 import {DuskBackdrop, RangeLoading, RangeUnavailable} from './RangeStatus';
 
@@ -20,15 +19,16 @@ export function StaticRangeView(props: ShotChartProps) {
   return <RangePicture {...props} />;
 }
 
+/** Fills its parent, which must have props.size and must not be collapsable. */
 export function RangeView(props: ShotChartProps) {
   return (
-    <View collapsable={false} style={props.size}>
+    <>
       <DuskBackdrop />
       <ErrorBoundary FallbackComponent={RangeUnavailable}>
         <Suspense fallback={<RangeLoading />}>
           <LiveRange {...props} />
         </Suspense>
       </ErrorBoundary>
-    </View>
+    </>
   );
 }

@@ -1,8 +1,6 @@
 import {Quantity} from '@/components/Quantity';
 import {RichText} from '@/components/RichText';
 import {Text, type TextProps} from '@/components/Text';
-import {describeFaceToPath, describeToTarget} from '@/features/shot';
-import {translate} from '@/i18n';
 import type {TextVariant} from '@/theme';
 import type {Units} from '@/types/settings';
 import type {ShotResult} from '@/types/shot';
@@ -41,17 +39,13 @@ export function LabelText(props: TextProps) {
 
 export function FaceToPathText(props: TextProps) {
   const {shot} = useDisplayedResult();
-  return <Text {...props}>{describeFaceToPath(shot.inputs)}</Text>;
+  return <Text {...props}>{shot.result.faceToPathText}</Text>;
 }
 
 export function ToTargetText(props: TextProps) {
   const {shot} = useDisplayedResult();
   return (
-    <RichText
-      color="textMuted"
-      parts={describeToTarget(shot.inputs)}
-      {...props}
-    />
+    <RichText color="textMuted" parts={shot.result.toTargetParts} {...props} />
   );
 }
 
@@ -64,7 +58,6 @@ export function StatText({name, variant}: StatTextProps) {
   const {shot, units} = useDisplayedResult();
   return (
     <Quantity
-      name={translate(`shot.stats.${name}`)}
       value={STAT_FORMATTERS[name](shot.result, units)}
       variant={variant}
     />

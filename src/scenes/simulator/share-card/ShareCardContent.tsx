@@ -82,7 +82,6 @@ export function ShareCardContent() {
             name={translate(`inputs.name.${name}`)}
             style={styles.input}>
             <Quantity
-              name={translate(`inputs.name.${name}`)}
               value={describeInput(name, shot.inputs)}
               variant="subheading"
             />

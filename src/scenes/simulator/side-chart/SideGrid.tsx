@@ -16,6 +16,7 @@ import {createSideScales, MARGIN, type SideExtents} from './scales';
 const MIN_HEIGHT_TICK_SPACING = 30;
 const MIN_DISTANCE_TICK_SPACING = 40;
 
+const MemoRect = memo(Rect);
 const SKY = (
   <>
     <Defs>
@@ -71,7 +72,7 @@ export const SideGrid = memo(function SideGridView({
     <>
       <ChartLayer size={size}>
         {SKY}
-        <Rect
+        <MemoRect
           y={heightScale(0)}
           width={size.width}
           height={MARGIN.bottom}

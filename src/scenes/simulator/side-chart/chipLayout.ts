@@ -1,78 +1,93 @@
-import type {ViewStyle} from 'react-native';
+import {estimateChipWidth} from '@/components/Chart';
 import {sizes, spacing} from '@/theme';
-import type {ScreenPoint, Size} from '@/types/geometry';
-import {clamp} from '@/utils/math';
+import type {Box, Size} from '@/types/geometry';
+import {findMinimum} from '@/utils/math';
+import {
+  CHIP_GAP,
+  computeCoverCost,
+  createBox,
+  findFreeBox,
+  type SideDrawing,
+} from './freeSpace';
 import {MARGIN} from './scales';
 
-/** Width of the longest value chip, "Carry 269 yd". */
-const CHIP_WIDTH = 88;
-const CHIP_PITCH = sizes.chartChip + spacing.xs;
-const CHIP_PAIR_WIDTH = 2 * CHIP_WIDTH + spacing.xs;
-/** The smallest arcs that contain the carry and descent chips side by side, and stacked. */
-const MIN_ARC_FOR_ROW: Size = {width: 250, height: 70};
-const MIN_ARC_FOR_COLUMN: Size = {width: 160, height: 80};
+// Each width fits the longest value, so that a chip does not move when its text changes.
+const APEX_CHIP: Size = {width: 80, height: sizes.chartChip};
+const VALUE_CHIP: Size = {width: 88, height: sizes.chartChip};
+const ROW: Size = {...VALUE_CHIP, width: 2 * VALUE_CHIP.width + CHIP_GAP};
+const COLUMN: Size = {...VALUE_CHIP, height: 2 * VALUE_CHIP.height + CHIP_GAP};
+const APEX_CHIP_DISTANCE = 6;
 
-/** Absolute positions for the chips, clear of each other and, where the chart has the space, of the flight. */
-export function computeChipLayout(
-  apex: ScreenPoint,
-  landing: ScreenPoint,
-  size: Size,
-  noteCount: number,
-): Record<'apex' | 'landing' | 'notes', ViewStyle> {
-  const arc: Size = {
-    width: landing.x - MARGIN.left,
-    height: landing.y - apex.y,
+/** The row or column in which the carry and descent chips together cover the least. */
+function findPairBox(apexBox: Box, drawing: SideDrawing): Box {
+  const {size, apexPoint, landingPoint} = drawing;
+  const groundY = landingPoint.y - CHIP_GAP;
+  // A flight descends more steeply than it climbs, so the space beneath it is centered past its middle.
+  const beneathFlightX = MARGIN.left + 0.55 * (landingPoint.x - MARGIN.left);
+  const beyondFlightX =
+    Math.max(landingPoint.x, apexBox.left + apexBox.width) +
+    spacing.sm +
+    COLUMN.width / 2;
+
+  return findMinimum(
+    [
+      createBox(ROW, {x: beneathFlightX, y: groundY}, size),
+      createBox(COLUMN, {x: apexPoint.x, y: groundY}, size),
+      createBox(COLUMN, {x: beyondFlightX, y: groundY}, size),
+      createBox(ROW, {x: apexPoint.x, y: apexBox.top - CHIP_GAP}, size),
+      createBox(COLUMN, {x: size.width, y: 0}, size),
+      createBox(COLUMN, {x: 0, y: 0}, size),
+    ],
+    box => computeCoverCost(box, [apexBox], drawing),
+  );
+}
+
+function findNotesBox(
+  notes: string[],
+  occupiedBoxes: Box[],
+  drawing: SideDrawing,
+): Box {
+  const notesSize = {
+    width: Math.max(...notes.map(estimateChipWidth)),
+    height: notes.length * (sizes.chartChip + CHIP_GAP) - CHIP_GAP,
   };
-  const groundOffset = MARGIN.bottom + spacing.xs;
-  const apexOffset = Math.max(
-    size.height - apex.y + 6,
-    groundOffset + spacing.xs,
+  const topCornerBoxes = [0, drawing.size.width].map(x =>
+    createBox(notesSize, {x, y: 0}, drawing.size),
+  );
+  return findFreeBox(topCornerBoxes, occupiedBoxes, drawing);
+}
+
+/** Positions the chips clear of each other, of the shot and, where possible, of the ghost. */
+export function computeChipLayout(drawing: SideDrawing, notes: string[]) {
+  const {size, apexPoint} = drawing;
+  const apexBox = createBox(
+    APEX_CHIP,
+    {x: apexPoint.x, y: apexPoint.y - APEX_CHIP_DISTANCE},
+    size,
   );
 
-  const isArcAtLeast = ({width, height}: Size) =>
-    arc.width >= width && arc.height >= height;
-  const getCenteredBox = (centerX: number, width: number, bottom: number) => ({
-    left: clamp(centerX - width / 2, MARGIN.left, size.width - width),
-    width,
-    bottom,
-  });
-  const apexBox = getCenteredBox(apex.x, CHIP_WIDTH, apexOffset);
+  // The two chips take opposite corners of the pair's box. In a small chart, one that covers the shot there moves elsewhere.
+  const {left, top, width, height} = findPairBox(apexBox, drawing);
+  const descentBox = findFreeBox(
+    [
+      {
+        ...VALUE_CHIP,
+        left: left + width - VALUE_CHIP.width,
+        top: top + height - VALUE_CHIP.height,
+      },
+    ],
+    [apexBox],
+    drawing,
+  );
+  const carryBox = findFreeBox(
+    [{...VALUE_CHIP, left, top}],
+    [apexBox, descentBox],
+    drawing,
+  );
+  const notesBox =
+    notes.length === 0
+      ? null
+      : findNotesBox(notes, [apexBox, carryBox, descentBox], drawing);
 
-  function getLandingBox(): ViewStyle {
-    const rowInsideArc = getCenteredBox(
-      MARGIN.left + 0.55 * arc.width,
-      CHIP_PAIR_WIDTH,
-      groundOffset,
-    );
-    if (isArcAtLeast(MIN_ARC_FOR_ROW)) {
-      return rowInsideArc;
-    }
-    if (isArcAtLeast(MIN_ARC_FOR_COLUMN)) {
-      return getCenteredBox(apex.x, CHIP_WIDTH, groundOffset);
-    }
-    const sideBoxLeft =
-      Math.max(landing.x, apexBox.left + CHIP_WIDTH) + spacing.sm;
-    if (sideBoxLeft + CHIP_WIDTH <= size.width) {
-      return {
-        left: sideBoxLeft,
-        width: CHIP_WIDTH,
-        bottom: groundOffset + spacing.xs,
-      };
-    }
-    const isRowAboveApexFree =
-      apexOffset + (2 + noteCount) * CHIP_PITCH + spacing.xs <= size.height;
-    return isRowAboveApexFree
-      ? getCenteredBox(apex.x, CHIP_PAIR_WIDTH, apexOffset + CHIP_PITCH)
-      : rowInsideArc;
-  }
-
-  const isLeftCornerWider =
-    apexBox.left - MARGIN.left > size.width - apexBox.left - CHIP_WIDTH;
-  return {
-    apex: apexBox,
-    landing: getLandingBox(),
-    notes: isLeftCornerWider
-      ? {alignItems: 'flex-start', left: MARGIN.left}
-      : {alignItems: 'flex-end', right: spacing.md},
-  };
+  return {apexBox, carryBox, descentBox, notesBox};
 }

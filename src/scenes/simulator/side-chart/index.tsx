@@ -1,10 +1,9 @@
-import {View} from 'react-native';
 import {Circle, Defs, Line, LinearGradient, Path, Stop} from 'react-native-svg';
 import {
   ChartChip,
   ChartFrame,
   ChartLayer,
-  createLinePath,
+  createTrace,
   GhostTrace,
   NoteChips,
   type ShotChartProps,
@@ -15,10 +14,10 @@ import {translate} from '@/i18n';
 import {colors} from '@/theme';
 import {formatDistance, formatHeight, formatWholeAngle} from '@/utils/format';
 import {findMinimum} from '@/utils/math';
+import {ChipGroup} from './ChipGroup';
 import {computeChipLayout} from './chipLayout';
 import {createSideScales} from './scales';
 import {SideGrid} from './SideGrid';
-import {styles} from './styles';
 
 const ARC_GRADIENT = (
   <Defs>
@@ -33,14 +32,13 @@ export function SideChart({shot, ghost, units, size, notes}: ShotChartProps) {
   const {result} = shot;
   const extents = computeExtents(shot, ghost);
   const {toScreenPoint} = createSideScales(extents, size);
-  const points = result.points.map(toScreenPoint);
-  const apexPoint = findMinimum(points, point => point.y);
-  const landingPoint = toScreenPoint(result.landingPoint);
-  const chipLayout = computeChipLayout(
-    apexPoint,
-    landingPoint,
-    size,
-    notes.length,
+  const shotPoints = result.points.map(toScreenPoint);
+  const apexPoint = findMinimum(shotPoints, point => point.y);
+  const trace = createTrace(shotPoints);
+  const ghostPoints = ghost?.result.points.map(toScreenPoint) ?? [];
+  const {apexBox, carryBox, descentBox, notesBox} = computeChipLayout(
+    {size, shotPoints, ghostPoints, apexPoint, landingPoint: trace.landing},
+    notes,
   );
 
   const apex = formatHeight(result.apexM, units);
@@ -63,31 +61,33 @@ export function SideChart({shot, ghost, units, size, notes}: ShotChartProps) {
       />
       <ChartLayer size={size}>
         {ARC_GRADIENT}
-        <Path d={createLinePath(points)} fill="url(#arcFill)" />
+        <Path d={trace.path} fill="url(#arcFill)" />
         <Line
           x1={apexPoint.x}
           x2={apexPoint.x}
           y1={apexPoint.y}
-          y2={landingPoint.y}
+          y2={trace.landing.y}
           stroke={colors.targetLine}
           strokeDasharray="2 4"
         />
-        {ghost && (
-          <GhostTrace points={ghost.result.points.map(toScreenPoint)} />
-        )}
-        <ShotTrace points={points} />
+        {ghost && <GhostTrace {...createTrace(ghostPoints)} />}
+        <ShotTrace {...trace} />
         <Circle cx={apexPoint.x} cy={apexPoint.y} r={3} fill={colors.text} />
       </ChartLayer>
-      <View style={[styles.valueChips, chipLayout.apex]}>
+      <ChipGroup {...apexBox}>
         <ChartChip text={translate('charts.apex', {height: apex})} />
-      </View>
-      <View style={[styles.valueChips, chipLayout.landing]}>
+      </ChipGroup>
+      <ChipGroup {...carryBox}>
         <ChartChip text={translate('charts.carry', {distance: carry})} />
+      </ChipGroup>
+      <ChipGroup {...descentBox}>
         <ChartChip text={translate('charts.descent', {angle: descent})} />
-      </View>
-      <View style={[styles.notes, chipLayout.notes]}>
-        <NoteChips notes={notes} />
-      </View>
+      </ChipGroup>
+      {notesBox && (
+        <ChipGroup {...notesBox}>
+          <NoteChips notes={notes} />
+        </ChipGroup>
+      )}
     </ChartFrame>
   );
 }

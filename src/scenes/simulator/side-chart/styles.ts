@@ -1,13 +1,12 @@
 import {StyleSheet} from 'react-native';
-import {spacing} from '@/theme';
+import {CHIP_GAP} from './freeSpace';
 
 export const styles = StyleSheet.create({
-  valueChips: {
+  chipGroup: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.xs,
+    gap: CHIP_GAP,
     justifyContent: 'center',
     position: 'absolute',
   },
-  notes: {gap: spacing.xs, position: 'absolute', top: spacing.sm},
 });

@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
-import {View} from 'react-native';
 import {Path} from 'react-native-svg';
 import {
   ChartChip,
   ChartFrame,
   createLinePath,
+  createTrace,
   GhostTrace,
   NoteChips,
   type ShotChartProps,
@@ -19,8 +19,8 @@ import {translate} from '@/i18n';
 import {colors} from '@/theme';
 import type {Units} from '@/types/settings';
 import {formatDistance, formatOffset, roundDistance} from '@/utils/format';
+import {ChipColumn} from './ChipColumn';
 import {DispersionCaption} from './DispersionCaption';
-import {styles} from './styles';
 
 function describeCurve(curveM: number, units: Units): string {
   return roundDistance(curveM, units) === 0
@@ -41,7 +41,6 @@ export function TopDownChart({
   const {toScreenPoint} = createTopDownScales(extents, size);
   // The chips use the corners farthest from the landing dot.
   const isLandingFar = result.landingPoint.x > extents.downrangeM / 3;
-  const columnStyle = [styles.column, isLandingFar && styles.bottomUp];
   const curveText = describeCurve(result.curveM, units);
   const description = translate('charts.description.top', {
     label: result.label,
@@ -62,17 +61,19 @@ export function TopDownChart({
           stroke={colors.dispersionOutline}
         />
         {ghost && (
-          <GhostTrace points={ghost.result.points.map(toScreenPoint)} />
+          <GhostTrace
+            {...createTrace(ghost.result.points.map(toScreenPoint))}
+          />
         )}
       </TopDownPlot>
-      <View style={[columnStyle, styles.leftColumn]}>
+      <ChipColumn side="left" isBottomUp={isLandingFar}>
         <DispersionCaption chartSize={size} />
         {result.lateralM > 0 && <NoteChips notes={notes} />}
-      </View>
-      <View style={[columnStyle, styles.rightColumn]}>
+      </ChipColumn>
+      <ChipColumn side="right" isBottomUp={isLandingFar}>
         <ChartChip text={curveText} />
         {result.lateralM <= 0 && <NoteChips notes={notes} />}
-      </View>
+      </ChipColumn>
     </ChartFrame>
   );
 }

@@ -9,11 +9,7 @@ jest.mock('@react-three/fiber/native', () => ({Canvas: jest.fn()}));
 
 function renderCanvasStub({frameloop, children}) {
   return (
-    <View
-      testID="canvas"
-      frameloop={frameloop}
-      propsStore={children.props.propsStore}
-    />
+    <View testID="canvas" frameloop={frameloop} store={children.props.store} />
   );
 }
 
@@ -110,9 +106,10 @@ describe('playback', () => {
   it('reaches half of a 6.6 s flight after 1.65 s', async () => {
     await advanceTime(1650);
 
-    expect(
-      queryCanvas().props.propsStore.getState().flightProgress,
-    ).toBeCloseTo(0.5, 1);
+    expect(queryCanvas().props.store.getState().flightProgress).toBeCloseTo(
+      0.5,
+      1,
+    );
   });
 
   it('ends at the landing', async () => {
@@ -124,6 +121,6 @@ describe('playback', () => {
   it('stops when the shot changes', () => {
     enterValue('Face angle', '3');
 
-    expect(queryCanvas().props.propsStore.getState().flightProgress).toBe(1);
+    expect(queryCanvas().props.store.getState().flightProgress).toBe(1);
   });
 });

@@ -1,4 +1,5 @@
-import {create} from '@react-three/test-renderer';
+import {act, create} from '@react-three/test-renderer';
+import {createStore} from 'zustand';
 import {CLUB_IDS} from '@/constants/clubs';
 import {DEFAULT_ORBIT} from '@/data/redux/camera';
 import {toWorldPoint} from '@/scenes/simulator/range/camera';
@@ -8,19 +9,29 @@ import {createShot} from '../../../support/shots';
 
 const SLICE = createShot({faceDeg: 8});
 
-function createScene(shot, ghost = null, flightProgress = 1) {
+function createSceneState(shot, ghost = null, flightProgress = 1) {
   const framing = computeFraming(
     {shot, ghost, units: 'imperial', size: {width: 364, height: 191}},
     DEFAULT_ORBIT,
   );
-  return (
-    <RangeScene
-      {...framing}
-      shot={shot}
-      ghost={ghost}
-      flightProgress={flightProgress}
-    />
-  );
+  return {...framing, shot, ghost, flightProgress};
+}
+
+/** Mounts the scene and draws one frame; the arguments, and those of drawFrame, are those of createSceneState. */
+async function renderScene(...stateArguments) {
+  const store = createStore(() => createSceneState(...stateArguments));
+  const {scene, advanceFrames} = await create(<RangeScene store={store} />, {
+    gl: {render() {}, setSize() {}, setPixelRatio() {}},
+  });
+  await advanceFrames(1, 0);
+
+  return {
+    scene,
+    async drawFrame(...nextArguments) {
+      await act(async () => store.setState(createSceneState(...nextArguments)));
+      await advanceFrames(1, 0);
+    },
+  };
 }
 
 function getMeshes(renderer) {
@@ -32,7 +43,7 @@ function getMesh(renderer, name) {
 }
 
 it('contains the scenery, the arcs and the tracer, and no ghost by default', async () => {
-  const renderer = await create(createScene(SLICE));
+  const renderer = await renderScene(SLICE);
 
   expect(new Set(getMeshes(renderer).map(mesh => mesh.name))).toEqual(
     new Set([
@@ -54,7 +65,7 @@ it('contains the scenery, the arcs and the tracer, and no ghost by default', asy
 });
 
 it('draws only alternate segments of the ghost', async () => {
-  const renderer = await create(createScene(SLICE, createShot()));
+  const renderer = await renderScene(SLICE, createShot());
   const {index, attributes} = getMesh(renderer, 'ghost').geometry;
   const verticesPerSection = 4;
   const indicesPerSegment = 6 * (verticesPerSection - 1);
@@ -65,9 +76,9 @@ it('draws only alternate segments of the ghost', async () => {
 });
 
 it('moves the tracer and the ball to the landing point of a changed shot', async () => {
-  const renderer = await create(createScene(createShot()));
+  const renderer = await renderScene(createShot());
 
-  await renderer.update(createScene(SLICE));
+  await renderer.drawFrame(SLICE);
 
   const landingPoint = toWorldPoint(SLICE.result.landingPoint);
   const {geometry} = getMesh(renderer, 'tracer');
@@ -79,7 +90,7 @@ it('moves the tracer and the ball to the landing point of a changed shot', async
 });
 
 it('positions the ball near its apex at flightProgress 0.5', async () => {
-  const renderer = await create(createScene(SLICE, null, 0.5));
+  const renderer = await renderScene(SLICE, null, 0.5);
 
   expect(getMesh(renderer, 'ball').parent.position.y).toBeCloseTo(
     SLICE.result.apexM,
@@ -88,7 +99,7 @@ it('positions the ball near its apex at flightProgress 0.5', async () => {
 });
 
 it('leaves no undisposed geometry outside the scene after 500 changes', async () => {
-  const renderer = await create(createScene(SLICE));
+  const renderer = await renderScene(SLICE);
   const undisposedGeometries = new Set();
   const handleDispose = event => undisposedGeometries.delete(event.target);
 
@@ -97,7 +108,7 @@ it('leaves no undisposed geometry outside the scene after 500 changes', async ()
       faceDeg: (index % 81) / 2 - 20,
       clubId: CLUB_IDS[index % CLUB_IDS.length],
     });
-    await renderer.update(createScene(shot, index % 3 === 0 ? null : SLICE));
+    await renderer.drawFrame(shot, index % 3 === 0 ? null : SLICE);
     for (const {geometry} of getMeshes(renderer)) {
       undisposedGeometries.add(geometry);
       geometry.addEventListener('dispose', handleDispose);

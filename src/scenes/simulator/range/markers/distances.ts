@@ -51,7 +51,7 @@ export function createMarkers(
 
 /** A ground point at distanceM from the tee; widthFraction runs from -1 at the arc's left end to 1 at its right. */
 export function getArcPoint(
-  {distanceM}: Marker,
+  distanceM: number,
   widthFraction: number,
 ): FlightPoint {
   const halfLengthM = FAIRWAY_WIDTH_M / 2 + ARC_SPREAD_RAD * distanceM;
@@ -63,8 +63,8 @@ export function getArcPoint(
   };
 }
 
-export function getArcPoints(marker: Marker): FlightPoint[] {
+export function getArcPoints(distanceM: number): FlightPoint[] {
   return Array.from({length: ARC_POINT_COUNT}, (_, index) =>
-    getArcPoint(marker, (2 * index) / (ARC_POINT_COUNT - 1) - 1),
+    getArcPoint(distanceM, (2 * index) / (ARC_POINT_COUNT - 1) - 1),
   );
 }

@@ -1,26 +1,16 @@
 import {memo} from 'react';
+import {View} from 'react-native';
 import {Text} from '@/components/Text';
 import type {Shot} from '@/types/shot';
 import type {RangeFraming} from '../framing';
-import {LABEL_HEIGHT, layOutMarkers, type MarkerLabel} from './layout';
+import {layOutMarkers, type MarkerLabel} from './layout';
 import {styles} from './styles';
 
-const MarkerText = memo(function MarkerTextView({
-  text,
-  x,
-  y,
-  width,
-}: MarkerLabel) {
+const MarkerText = memo(function MarkerTextView({text, ...box}: MarkerLabel) {
   return (
-    <Text
-      testID="distance-marker"
-      variant="caption"
-      style={[
-        styles.label,
-        {left: x - width / 2, top: y - LABEL_HEIGHT / 2, width},
-      ]}>
-      {text}
-    </Text>
+    <View testID="distance-marker" style={[styles.label, box]}>
+      <Text variant="caption">{text}</Text>
+    </View>
   );
 });
 
@@ -37,11 +27,6 @@ export function DistanceMarkers({
   ghost,
 }: DistanceMarkersProps) {
   return layOutMarkers(markers, shot, ghost, camera).map(label => (
-    <MarkerText
-      key={label.text}
-      {...label}
-      x={Math.round(label.x)}
-      y={Math.round(label.y)}
-    />
+    <MarkerText key={label.text} {...label} />
   ));
 }

@@ -1,6 +1,11 @@
 import {CAPTION_CHARACTER_WIDTH} from '@/theme';
-import type {ScreenPoint} from '@/types/geometry';
+import type {Box} from '@/types/geometry';
 import type {Shot} from '@/types/shot';
+import {
+  areBoxesOverlapping,
+  countCoveredPoints,
+  isBoxInside,
+} from '@/utils/boxes';
 import {
   getDepthM,
   NEAR_M,
@@ -11,56 +16,39 @@ import {
 } from '../camera';
 import {getArcPoint, type Marker} from './distances';
 
-/** x and y are the center of the label. */
-export interface MarkerLabel extends ScreenPoint {
+export interface MarkerLabel extends Box {
   text: string;
-  width: number;
 }
 
-export const LABEL_HEIGHT = 15;
+const LABEL_HEIGHT = 15;
 const LABEL_PADDING = 9;
 const LABEL_GAP = 2;
 /** The radius of the landing dot. */
 const FLIGHT_CLEARANCE = 6;
 /** The positions to try on each side of an arc, in order of preference. */
-const WIDTH_FRACTIONS = [0.55, 0.7, 0.85, 1, 0.4, 1.25, 0.2];
+const RIGHT_FRACTIONS = [0.55, 0.7, 0.85, 1, 0.4, 1.25, 0.2];
+const LEFT_FRACTIONS = RIGHT_FRACTIONS.map(fraction => -fraction);
 
-function isPointNearLabel(
-  label: MarkerLabel,
-  point: ScreenPoint,
-  marginX: number,
-  marginY: number,
-): boolean {
-  return (
-    Math.abs(label.x - point.x) < label.width / 2 + marginX &&
-    Math.abs(label.y - point.y) < LABEL_HEIGHT / 2 + marginY
-  );
-}
-
-function isCoveringAny(label: MarkerLabel, points: ScreenPoint[]): boolean {
-  return points.some(point =>
-    isPointNearLabel(label, point, FLIGHT_CLEARANCE, FLIGHT_CLEARANCE),
-  );
-}
-
-function getVisibleCandidates(
-  marker: Marker,
-  widthFractions: number[],
+/** The label centered at widthFraction of the marker's arc, or null if it is out of view there. */
+function createLabel(
+  {label, distanceM}: Marker,
+  widthFraction: number,
   camera: RangeCamera,
-): MarkerLabel[] {
-  const width = marker.label.length * CAPTION_CHARACTER_WIDTH + LABEL_PADDING;
-  const {size} = camera;
-
-  return widthFractions
-    .map(widthFraction => toWorldPoint(getArcPoint(marker, widthFraction)))
-    .filter(worldPoint => getDepthM(camera, worldPoint) > NEAR_M)
-    .map(worldPoint => projectPoint(camera, worldPoint))
-    .filter(
-      ({x, y}) =>
-        Math.abs(2 * x - size.width) < size.width - width &&
-        Math.abs(2 * y - size.height) < size.height - LABEL_HEIGHT,
-    )
-    .map(({x, y}) => ({x, y, width, text: marker.label}));
+): MarkerLabel | null {
+  const worldPoint = toWorldPoint(getArcPoint(distanceM, widthFraction));
+  if (getDepthM(camera, worldPoint) <= NEAR_M) {
+    return null;
+  }
+  const {x, y} = projectPoint(camera, worldPoint);
+  const width = label.length * CAPTION_CHARACTER_WIDTH + LABEL_PADDING;
+  // Rounding lets a label that has barely moved skip a re-render.
+  const box = {
+    left: Math.round(x - width / 2),
+    top: Math.round(y - LABEL_HEIGHT / 2),
+    width,
+    height: LABEL_HEIGHT,
+  };
+  return isBoxInside(box, camera.size) ? {...box, text: label} : null;
 }
 
 /** Slides each label along its arc until it clears the landing dots, the other labels and, where possible, the tracer. A label with no free position is omitted. */
@@ -78,32 +66,34 @@ export function layOutMarkers(
   );
   const labels: MarkerLabel[] = [];
 
+  const isFree = (candidate: Box) =>
+    countCoveredPoints(candidate, landingPoints, FLIGHT_CLEARANCE) === 0 &&
+    !labels.some(label => areBoxesOverlapping(candidate, label, LABEL_GAP));
+
+  function findLabel(marker: Marker, widthFractions: number[]) {
+    let labelOverTracer: MarkerLabel | null = null;
+    for (const widthFraction of widthFractions) {
+      const candidate = createLabel(marker, widthFraction, camera);
+      if (candidate && isFree(candidate)) {
+        if (
+          countCoveredPoints(candidate, tracerPoints, FLIGHT_CLEARANCE) === 0
+        ) {
+          return candidate;
+        }
+        labelOverTracer ??= candidate;
+      }
+    }
+    return labelOverTracer;
+  }
+
   for (const [index, marker] of markers.entries()) {
     // Alternating sides doubles the spacing between the far labels.
-    const sides = index % 2 === 0 ? [1, -1] : [-1, 1];
-    const widthFractions = sides.flatMap(side =>
-      WIDTH_FRACTIONS.map(fraction => side * fraction),
-    );
-    const freeCandidates = getVisibleCandidates(
+    const label = findLabel(
       marker,
-      widthFractions,
-      camera,
-    ).filter(
-      candidate =>
-        !isCoveringAny(candidate, landingPoints) &&
-        !labels.some(label =>
-          isPointNearLabel(
-            candidate,
-            label,
-            label.width / 2 + LABEL_GAP,
-            LABEL_HEIGHT / 2 + LABEL_GAP,
-          ),
-        ),
+      index % 2 === 0
+        ? [...RIGHT_FRACTIONS, ...LEFT_FRACTIONS]
+        : [...LEFT_FRACTIONS, ...RIGHT_FRACTIONS],
     );
-    const label =
-      freeCandidates.find(
-        candidate => !isCoveringAny(candidate, tracerPoints),
-      ) ?? freeCandidates[0];
     if (label) {
       labels.push(label);
     }

@@ -3,10 +3,9 @@ import {colors} from '@/theme';
 
 export const styles = StyleSheet.create({
   label: {
+    alignItems: 'center',
     backgroundColor: colors.scrim,
     borderRadius: 6,
-    overflow: 'hidden',
     position: 'absolute',
-    textAlign: 'center',
   },
 });

@@ -1,5 +1,5 @@
 import {rangeColors} from '@/theme';
-import {type RangeCamera, toWorldPoint} from '../camera';
+import {toWorldPoint} from '../camera';
 import {Dot} from '../primitives/Dot';
 import {PolygonMesh} from '../primitives/PolygonMesh';
 import {createPyramid, getTreeLineOffsetM, type GradientStop} from '../scenery';
@@ -31,11 +31,7 @@ const LAMP_GRADIENT: GradientStop[] = [
   {offset: 11, color: rangeColors.floodlight, opacity: 0},
 ];
 
-interface FloodlightsProps {
-  camera: RangeCamera;
-}
-
-export function Floodlights({camera}: FloodlightsProps) {
+export function Floodlights() {
   return (
     <>
       <PolygonMesh
@@ -49,9 +45,8 @@ export function Floodlights({camera}: FloodlightsProps) {
         <Dot
           key={index}
           name="lamp"
-          position={position}
+          selectPosition={() => position}
           gradient={LAMP_GRADIENT}
-          camera={camera}
           renderOrder={RENDER_ORDER.glow}
         />
       ))}

@@ -1,12 +1,19 @@
+import {useRef} from 'react';
+import type {Fog as LinearFog} from 'three';
 import {rangeColors} from '@/theme';
-import type {RangeCamera} from '../camera';
 import {getFogRange} from '../scenery';
+import {useSceneFrame} from '../sceneState';
 
-interface FogProps {
-  camera: RangeCamera;
-}
+export function Fog() {
+  const fogRef = useRef<LinearFog>(null);
 
-export function Fog({camera}: FogProps) {
-  const {nearM, farM} = getFogRange(camera);
-  return <fog attach="fog" args={[rangeColors.fog]} near={nearM} far={farM} />;
+  useSceneFrame(({camera}) => {
+    if (fogRef.current) {
+      const {nearM, farM} = getFogRange(camera);
+      fogRef.current.near = nearM;
+      fogRef.current.far = farM;
+    }
+  });
+
+  return <fog ref={fogRef} attach="fog" args={[rangeColors.fog]} />;
 }

@@ -1,10 +1,10 @@
 import {colors} from '@/theme';
-import type {FlightPoint} from '@/types/shot';
-import type {RangeCamera} from '../camera';
+import {toWorldPoint} from '../camera';
 import {resampleFlight} from '../flightPath';
 import {Dot} from '../primitives/Dot';
 import {Ribbon} from '../primitives/Ribbon';
 import {createLineGradient} from '../scenery';
+import {type SceneState, useSceneSelector} from '../sceneState';
 import {RENDER_ORDER} from './renderOrder';
 
 const LANDING_RING_RADIUS = 3.4;
@@ -14,28 +14,28 @@ const LANDING_RING_GRADIENT = LINE_GRADIENT.map(stop => ({
   offset: stop.offset + LANDING_RING_RADIUS,
 }));
 
-interface GhostTracerProps {
-  flightPoints: FlightPoint[];
-  camera: RangeCamera;
-}
+export function GhostTracer() {
+  const ghost = useSceneSelector(state => state.ghost);
+  if (ghost === null) {
+    return null;
+  }
+  const selectPoints = ({camera}: SceneState) =>
+    resampleFlight(ghost.result.points, camera);
+  const landingPoint = toWorldPoint(ghost.result.landingPoint);
 
-export function GhostTracer({flightPoints, camera}: GhostTracerProps) {
-  const {points, endPoint} = resampleFlight(flightPoints, camera);
   return (
     <>
       <Ribbon
         name="ghost"
         isDashed
-        points={points}
+        selectPoints={selectPoints}
         gradient={LINE_GRADIENT}
-        camera={camera}
         renderOrder={RENDER_ORDER.ghost}
       />
       <Dot
         name="ghostLanding"
-        position={endPoint}
+        selectPosition={() => landingPoint}
         gradient={LANDING_RING_GRADIENT}
-        camera={camera}
         renderOrder={RENDER_ORDER.ghost}
       />
     </>

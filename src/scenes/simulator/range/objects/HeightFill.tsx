@@ -1,10 +1,10 @@
-import {useLayoutEffect} from 'react';
 import type {Vector3} from 'three';
 import {rangeColors} from '@/theme';
 import {ColorMesh} from '../primitives/ColorMesh';
 import {createStripGeometry, setStripPositions} from '../primitives/geometry';
 import {useGeometry} from '../primitives/useGeometry';
 import type {GradientStop} from '../scenery';
+import {type SceneSelector, useSceneFrame, useSceneStore} from '../sceneState';
 import {RENDER_ORDER} from './renderOrder';
 
 /** offset is the fraction of the ball's height. */
@@ -14,23 +14,24 @@ const FILL_GRADIENT: GradientStop[] = [
 ];
 
 interface HeightFillProps {
-  points: Vector3[];
+  selectPoints: SceneSelector<Vector3[]>;
 }
 
 /** A translucent surface from the tracer down to its shadow, which conveys the height. */
-export function HeightFill({points}: HeightFillProps) {
+export function HeightFill({selectPoints}: HeightFillProps) {
+  const store = useSceneStore();
   const geometry = useGeometry(() =>
-    createStripGeometry(points.length, FILL_GRADIENT),
+    createStripGeometry(selectPoints(store.getState()).length, FILL_GRADIENT),
   );
 
-  useLayoutEffect(() => {
+  useSceneFrame(state =>
     setStripPositions(
       geometry,
-      points,
+      selectPoints(state),
       FILL_GRADIENT,
       (point, heightFraction) => point.clone().setY(point.y * heightFraction),
-    );
-  }, [geometry, points]);
+    ),
+  );
 
   return (
     <ColorMesh

@@ -1,10 +1,10 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {colors, rangeColors} from '@/theme';
-import type {FlightPoint} from '@/types/shot';
-import type {RangeCamera} from '../camera';
 import {resampleFlight} from '../flightPath';
 import {Dot} from '../primitives/Dot';
 import {Ribbon} from '../primitives/Ribbon';
 import type {GradientStop} from '../scenery';
+import type {SceneState} from '../sceneState';
 import {HeightFill} from './HeightFill';
 import {RENDER_ORDER} from './renderOrder';
 
@@ -33,39 +33,35 @@ const BALL_GRADIENT: GradientStop[] = [
   {offset: 12, color: rangeColors.tracerGlow, opacity: 0},
 ];
 
-interface TracerProps {
-  flightPoints: FlightPoint[];
-  progress: number;
-  camera: RangeCamera;
-}
+const selectPoints = weakMapMemoize(
+  ({shot, camera, flightProgress}: SceneState) =>
+    resampleFlight(shot.result.points, camera, flightProgress),
+);
+const selectShadowPoints = (state: SceneState) =>
+  selectPoints(state).map(point => point.clone().setY(0));
+const selectBallPosition = (state: SceneState) => selectPoints(state).at(-1)!;
 
-/** The glowing line, its ground shadow and the ball, which at progress 1 is the landing dot. */
-export function Tracer({flightPoints, progress, camera}: TracerProps) {
-  const {points, endPoint} = resampleFlight(flightPoints, camera, progress);
-  const shadowPoints = points.map(point => point.clone().setY(0));
-
+/** The glowing line, its ground shadow and the ball, which at flightProgress 1 is the landing dot. */
+export function Tracer() {
   return (
     <>
       <Ribbon
         name="shadow"
-        points={shadowPoints}
+        selectPoints={selectShadowPoints}
         gradient={SHADOW_GRADIENT}
-        camera={camera}
         renderOrder={RENDER_ORDER.groundMarking}
       />
-      <HeightFill points={points} />
+      <HeightFill selectPoints={selectPoints} />
       <Ribbon
         name="tracer"
-        points={points}
+        selectPoints={selectPoints}
         gradient={TRACER_GRADIENT}
-        camera={camera}
         renderOrder={RENDER_ORDER.tracer}
       />
       <Dot
         name="ball"
-        position={endPoint}
+        selectPosition={selectBallPosition}
         gradient={BALL_GRADIENT}
-        camera={camera}
         renderOrder={RENDER_ORDER.ball}
       />
     </>

@@ -2,6 +2,7 @@ import {Path} from 'react-native-svg';
 import {
   ChartLayer,
   createLinePath,
+  createTrace,
   GhostTrace,
   type ShotChartProps,
   ShotTrace,
@@ -60,7 +61,9 @@ export function RangePicture(props: ShotChartProps) {
         {projectPolygons(FLAG_POLYGONS, camera).map(renderPath)}
         <Path
           d={markers
-            .map(marker => createLinePath(projectLine(getArcPoints(marker))))
+            .map(marker =>
+              createLinePath(projectLine(getArcPoints(marker.distanceM))),
+            )
             .join('')}
           fill="none"
           stroke={colors.text}
@@ -78,8 +81,10 @@ export function RangePicture(props: ShotChartProps) {
           fill={rangeColors.tracerGlow}
           fillOpacity={0.1}
         />
-        {ghost && <GhostTrace points={projectLine(ghost.result.points)} />}
-        <ShotTrace points={tracerPoints} />
+        {ghost && (
+          <GhostTrace {...createTrace(projectLine(ghost.result.points))} />
+        )}
+        <ShotTrace {...createTrace(tracerPoints)} />
       </ChartLayer>
     </RangeFrame>
   );

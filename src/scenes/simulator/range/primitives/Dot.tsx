@@ -1,16 +1,17 @@
-import {Vector3} from 'three';
+import {useRef} from 'react';
+import {type Object3D, Vector3} from 'three';
 import {toRadians} from '@/utils/math';
-import {getDepthM, getMetersPerPoint, type RangeCamera} from '../camera';
+import {getDepthM, getMetersPerPoint} from '../camera';
 import type {GradientStop} from '../scenery';
+import {type SceneSelector, useSceneFrame} from '../sceneState';
 import {ColorMesh, type MeshProps} from './ColorMesh';
 import {createRadialGeometry} from './geometry';
 import {useGeometry} from './useGeometry';
 
 interface DotProps extends MeshProps {
-  position: Vector3;
+  selectPosition: SceneSelector<Vector3>;
   /** offset is the radius in screen points. */
   gradient: GradientStop[];
-  camera: RangeCamera;
 }
 
 function getDiscPoint(angleDeg: number, radius: number): Vector3 {
@@ -22,15 +23,24 @@ function getDiscPoint(angleDeg: number, radius: number): Vector3 {
 }
 
 /** A disc of constant screen size that faces the camera. */
-export function Dot({position, gradient, camera, ...meshProps}: DotProps) {
+export function Dot({selectPosition, gradient, ...meshProps}: DotProps) {
+  const objectRef = useRef<Object3D>(null);
   const geometry = useGeometry(() =>
     createRadialGeometry(gradient, getDiscPoint),
   );
+
+  useSceneFrame(state => {
+    const {camera} = state;
+    const position = selectPosition(state);
+    objectRef.current?.position.copy(position);
+    objectRef.current?.quaternion.copy(camera.perspectiveCamera.quaternion);
+    objectRef.current?.scale.setScalar(
+      getMetersPerPoint(camera) * getDepthM(camera, position),
+    );
+  });
+
   return (
-    <object3D
-      position={position}
-      quaternion={camera.perspectiveCamera.quaternion}
-      scale={getMetersPerPoint(camera) * getDepthM(camera, position)}>
+    <object3D ref={objectRef}>
       <ColorMesh {...meshProps} geometry={geometry} />
     </object3D>
   );

@@ -1,39 +1,38 @@
-import {useThree} from '@react-three/fiber/native';
-import {useLayoutEffect} from 'react';
 import {Vector3} from 'three';
-import {getMetersPerPoint, type RangeCamera} from '../camera';
+import {getMetersPerPoint} from '../camera';
 import type {GradientStop} from '../scenery';
+import {type SceneSelector, useSceneFrame, useSceneStore} from '../sceneState';
 import {ColorMesh, type MeshProps} from './ColorMesh';
 import {createStripGeometry, setStripPositions} from './geometry';
 import {useGeometry} from './useGeometry';
 
 interface RibbonProps extends MeshProps {
-  /** Its length must stay constant, since the geometry is allocated once. */
-  points: Vector3[];
+  /** The number of points must stay constant, since the geometry is allocated once. */
+  selectPoints: SceneSelector<Vector3[]>;
   /** The cross-section; offset is in screen points from the center line. */
   gradient: GradientStop[];
   isDashed?: boolean;
-  camera: RangeCamera;
 }
 
 /** A line of constant screen width that faces the camera. GL lines are one pixel wide on most phones. */
 export function Ribbon({
-  points,
+  selectPoints,
   gradient,
   isDashed = false,
-  camera,
   ...meshProps
 }: RibbonProps) {
-  const invalidate = useThree(state => state.invalidate);
+  const store = useSceneStore();
   const geometry = useGeometry(() =>
     createStripGeometry(
-      points.length,
+      selectPoints(store.getState()).length,
       gradient,
       index => !isDashed || index % 2 === 0,
     ),
   );
 
-  useLayoutEffect(() => {
+  useSceneFrame(state => {
+    const {camera} = state;
+    const points = selectPoints(state);
     const metersPerPoint = getMetersPerPoint(camera);
     const scratch = new Vector3();
     const sections = points.map((center, index) => {
@@ -59,8 +58,7 @@ export function Ribbon({
       ({center, normal}, offset) =>
         scratch.copy(center).addScaledVector(normal, offset),
     );
-    invalidate();
-  }, [points, gradient, camera, geometry, invalidate]);
+  });
 
   return <ColorMesh {...meshProps} geometry={geometry} />;
 }

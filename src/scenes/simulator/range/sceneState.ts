@@ -1,0 +1,37 @@
+import {useFrame} from '@react-three/fiber/native';
+import {createContext, useContext} from 'react';
+import {type StoreApi, useStore} from 'zustand';
+import type {Shot} from '@/types/shot';
+import type {RangeFraming} from './framing';
+
+/** Everything that varies in the GL scene. Objects read it before each frame, so a change needs no React render. */
+export interface SceneState extends RangeFraming {
+  shot: Shot;
+  ghost: Shot | null;
+  /** The drawn part of the flight, from 0 to 1. */
+  flightProgress: number;
+}
+
+export type SceneStore = StoreApi<SceneState>;
+export type SceneSelector<Value> = (state: SceneState) => Value;
+
+export const SceneStoreContext = createContext<SceneStore | null>(null);
+
+export function useSceneStore(): SceneStore {
+  const store = useContext(SceneStoreContext);
+  if (store === null) {
+    throw new Error('useSceneStore requires a SceneStoreContext ancestor');
+  }
+  return store;
+}
+
+/** Re-renders when the selected value changes; for adding and removing objects. */
+export function useSceneSelector<Value>(selector: SceneSelector<Value>): Value {
+  return useStore(useSceneStore(), selector);
+}
+
+/** Calls updateObject before each frame is drawn. */
+export function useSceneFrame(updateObject: (state: SceneState) => void): void {
+  const store = useSceneStore();
+  useFrame(() => updateObject(store.getState()));
+}
