@@ -157,3 +157,12 @@ test('keeps the active field above the keyboard when a tablet rotates', async ({
 
   await expectFieldAboveKeyboard(page, 'Spin');
 });
+
+test('shows the face angle field without scrolling at 320×568', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await openApp(page);
+
+  await expect(getField(page, 'Face angle')).toBeInViewport({ratio: 0.6});
+});

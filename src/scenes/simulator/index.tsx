@@ -21,6 +21,7 @@ export function SimulatorScene() {
     outputPanelWidth,
     inputPanelWidth,
     isImpactPanelStacked,
+    isClubRowFirst,
     fontScale,
     keyboardHeight,
     loadCount,
@@ -29,6 +30,9 @@ export function SimulatorScene() {
   } = useSimulatorViewModel();
   const resultCard = (
     <CurrentResultCard textWidth={outputPanelWidth / fontScale} />
+  );
+  const impactPanel = (
+    <ImpactPanel width={inputPanelWidth} isStacked={isImpactPanelStacked} />
   );
 
   return (
@@ -54,13 +58,13 @@ export function SimulatorScene() {
             keyboardHeight={keyboardHeight}
             scrollResetKey={loadCount}
             contentStyle={styles.inputs}>
-            {!isTablet && <View style={styles.panels}>{resultCard}</View>}
+            <View style={styles.panels}>
+              {!isTablet && resultCard}
+              {!isClubRowFirst && impactPanel}
+            </View>
             <ClubRow />
             <View style={styles.panels}>
-              <ImpactPanel
-                width={inputPanelWidth}
-                isStacked={isImpactPanelStacked}
-              />
+              {isClubRowFirst && impactPanel}
               <LaunchPanel />
             </View>
           </FormScrollView>

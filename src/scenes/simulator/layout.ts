@@ -11,6 +11,8 @@ interface SimulatorLayout {
   inputPanelWidth: number;
   /** Puts the impact diagram above its controls instead of beside them. */
   isImpactPanelStacked: boolean;
+  /** On a phone too short for the whole impact panel, the club row follows it, so that its top is visible. */
+  isClubRowFirst: boolean;
 }
 
 export const LEGEND_HEIGHT = 32;
@@ -66,6 +68,8 @@ export function computeSimulatorLayout(
         : {width: outputPanelWidth - 2 * sizes.border, height: chartHeight},
     outputPanelWidth,
     inputPanelWidth,
+    isClubRowFirst:
+      isTablet || safeArea.height >= PHONE_RESERVED_HEIGHT + MIN_CHART_HEIGHT,
     isImpactPanelStacked:
       isPortraitTablet ||
       inputPanelWidth / fontScale < breakpoints.rowTextWidth,

@@ -36,9 +36,9 @@ export const STAT_WIDTHS = {
   carry: 68,
   offline: 66,
   apex: 38,
-  descent: 42,
+  descent: 46,
   start: 46,
-  spinAxis: 48,
+  spinAxis: 52,
   sideSpin: 72,
 };
 

@@ -17,6 +17,8 @@ const VALUE_CHIP: Size = {width: 88, height: sizes.chartChip};
 const ROW: Size = {...VALUE_CHIP, width: 2 * VALUE_CHIP.width + CHIP_GAP};
 const COLUMN: Size = {...VALUE_CHIP, height: 2 * VALUE_CHIP.height + CHIP_GAP};
 const APEX_CHIP_DISTANCE = 6;
+/** The ghost points that the next position must uncover to be chosen; it keeps the chips near the flight. */
+const COST_PER_RANK = 5;
 
 /** The row or column in which the carry and descent chips together cover the least. */
 function findPairBox(apexBox: Box, drawing: SideDrawing): Box {
@@ -38,7 +40,8 @@ function findPairBox(apexBox: Box, drawing: SideDrawing): Box {
       createBox(COLUMN, {x: size.width, y: 0}, size),
       createBox(COLUMN, {x: 0, y: 0}, size),
     ],
-    box => computeCoverCost(box, [apexBox], drawing),
+    (box, index) =>
+      computeCoverCost(box, [apexBox], drawing) + index * COST_PER_RANK,
   );
 }
 
