@@ -18,6 +18,7 @@ const getMessage = weakMapMemoize((key: TranslationKey): string =>
   i18n.get(key),
 );
 
+/** Substitutes parameters for the {{placeholders}} of a message. It applies no plural rules. */
 export function translate(
   key: TranslationKey,
   parameters?: Record<string, string | number>,

@@ -9,7 +9,9 @@ import {
 
 /**
  * Like memo, except that new children do not re-render Component: they reach their position through a context.
- * Use it for a wrapper whose content changes on every frame of a drag. Component must not inspect its children.
+ * Use it for a wrapper whose content changes on every frame of a drag.
+ * Component must not inspect its children or pass them to another instance of itself.
+ * Do not use it above a GL Canvas, which re-renders for a change in any ancestor context.
  */
 export function memoWithChildren<Props extends PropsWithChildren>(
   Component: ComponentType<Props>,

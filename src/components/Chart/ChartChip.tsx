@@ -3,7 +3,7 @@ import {CAPTION_CHARACTER_WIDTH} from '@/theme';
 import {Text} from '../Text';
 import {chipFrame, styles} from './styles';
 
-/** An upper bound, for positioning a chip before layout. */
+/** For positioning a chip of arbitrary text before layout. */
 export function estimateChipWidth(text: string): number {
   return (
     text.length * CAPTION_CHARACTER_WIDTH +

@@ -13,6 +13,8 @@ import {ShareCard} from './share-card';
 import {styles} from './styles';
 import {useSimulatorViewModel} from './useSimulatorViewModel';
 
+const PANEL_GAP = <View style={styles.panelGap} />;
+
 /** Lays out the parts. Each part reads the store itself, so a change re-renders only the parts that show it. */
 export function SimulatorScene() {
   const {
@@ -30,9 +32,6 @@ export function SimulatorScene() {
   } = useSimulatorViewModel();
   const resultCard = (
     <CurrentResultCard textWidth={outputPanelWidth / fontScale} />
-  );
-  const impactPanel = (
-    <ImpactPanel width={inputPanelWidth} isStacked={isImpactPanelStacked} />
   );
 
   return (
@@ -58,13 +57,16 @@ export function SimulatorScene() {
             keyboardHeight={keyboardHeight}
             scrollResetKey={loadCount}
             contentStyle={styles.inputs}>
-            <View style={styles.panels}>
-              {!isTablet && resultCard}
-              {!isClubRowFirst && impactPanel}
+            {!isTablet && <View style={styles.inset}>{resultCard}</View>}
+            {isClubRowFirst ? <ClubRow /> : PANEL_GAP}
+            <View style={styles.inset}>
+              <ImpactPanel
+                width={inputPanelWidth}
+                isStacked={isImpactPanelStacked}
+              />
             </View>
-            <ClubRow />
-            <View style={styles.panels}>
-              {isClubRowFirst && impactPanel}
+            {isClubRowFirst ? PANEL_GAP : <ClubRow />}
+            <View style={styles.inset}>
               <LaunchPanel />
             </View>
           </FormScrollView>

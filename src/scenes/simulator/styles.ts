@@ -9,5 +9,6 @@ export const styles = StyleSheet.create({
   tabletBody: {flexDirection: 'row'},
   outputs: {gap: spacing.sm, marginBottom: spacing.sm, marginLeft: spacing.md},
   inputs: {paddingBottom: spacing.sm},
-  panels: {gap: spacing.sm, paddingHorizontal: spacing.md},
+  inset: {paddingHorizontal: spacing.md},
+  panelGap: {height: spacing.sm},
 });

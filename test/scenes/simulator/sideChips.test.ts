@@ -10,8 +10,8 @@ import {findMinimum} from '@/utils/math';
 import {assertProperty, inputsArbitrary} from '../../support/arbitraries';
 import {createShot} from '../../support/shots';
 
-/** A chip has round ends, which leave this much of each corner of its box empty. */
-const CORNER_INSET = 3;
+/** A chip is narrower than its box and has round ends, so a point this close to the edge counts as uncovered. */
+const EDGE_TOLERANCE = 3;
 
 function layOutChips(inputs, ghostInputs, size, notes) {
   const [shot, ghost] = [createShot(inputs), createShot(ghostInputs)];
@@ -40,7 +40,7 @@ describe.each([
       const {points, boxes} = layOutChips(inputs, ghostInputs, size, []);
 
       expect(
-        boxes.map(box => countCoveredPoints(box, points, -CORNER_INSET)),
+        boxes.map(box => countCoveredPoints(box, points, -EDGE_TOLERANCE)),
       ).toEqual([0, 0, 0]);
     });
   });

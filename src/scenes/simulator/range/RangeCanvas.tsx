@@ -8,14 +8,11 @@ interface RangeCanvasProps extends SceneState {
   frameloop: Frameloop;
 }
 
-/**
- * The scene receives its state through a store, because every render of Canvas traverses the whole React tree.
- * Canvas also re-renders for a change in any ancestor context, so no ancestor may use memoWithChildren.
- */
+/** The scene receives its state through a store, because every render of Canvas traverses the whole React tree. */
 export function RangeCanvas({frameloop, ...sceneState}: RangeCanvasProps) {
   const [store] = useState(() => createStore(() => sceneState));
 
-  useLayoutEffect(() => store.setState(sceneState), [store, sceneState]);
+  useLayoutEffect(() => store.setState(sceneState));
 
   return useMemo(
     () => (

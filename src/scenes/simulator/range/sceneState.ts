@@ -1,5 +1,5 @@
 import {useFrame} from '@react-three/fiber/native';
-import {createContext, useContext} from 'react';
+import {createContext, useContext, useState} from 'react';
 import {type StoreApi, useStore} from 'zustand';
 import type {Shot} from '@/types/shot';
 import type {RangeFraming} from './framing';
@@ -30,8 +30,23 @@ export function useSceneSelector<Value>(selector: SceneSelector<Value>): Value {
   return useStore(useSceneStore(), selector);
 }
 
-/** Calls updateObject before each frame is drawn. */
-export function useSceneFrame(updateObject: (state: SceneState) => void): void {
+/** Calls onFrame in each frame. An error is rethrown during React's render, where the error boundary can catch it. */
+export function useSceneFrame(
+  onFrame: (state: SceneState) => void,
+  priority = 0,
+): void {
   const store = useSceneStore();
-  useFrame(() => updateObject(store.getState()));
+  const [error, setError] = useState<unknown>(null);
+
+  useFrame(() => {
+    try {
+      onFrame(store.getState());
+    } catch (frameError) {
+      setError(frameError);
+    }
+  }, priority);
+
+  if (error) {
+    throw error;
+  }
 }

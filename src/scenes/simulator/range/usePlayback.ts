@@ -18,11 +18,12 @@ export function usePlayback(shot: Shot, isEnabled: boolean) {
 
   useEffect(() => {
     if (playingShot) {
-      const startTimeMs = Date.now();
+      let startTimeMs: number | undefined;
       const durationMs =
         playingShot.result.flightTimeS * PLAYBACK_MS_PER_FLIGHT_S;
-      let frameId = requestAnimationFrame(function advanceFrame() {
-        setProgress((Date.now() - startTimeMs) / durationMs);
+      let frameId = requestAnimationFrame(function advanceFrame(timeMs) {
+        startTimeMs ??= timeMs;
+        setProgress((timeMs - startTimeMs) / durationMs);
         frameId = requestAnimationFrame(advanceFrame);
       });
       return () => cancelAnimationFrame(frameId);

@@ -1,9 +1,10 @@
 import {Canvas} from '@react-three/fiber/native';
 import {act, screen} from '@testing-library/react-native';
+import {FiberProvider, useContextBridge} from 'its-fine';
 import {AppState, View} from 'react-native';
 import {getControl, pressControls} from '../../../support/navigation';
 import {advanceTime, renderApp} from '../../../support/renderApp';
-import {enterValue} from '../../../support/simulator';
+import {enterValue, moveSlider} from '../../../support/simulator';
 
 jest.mock('@react-three/fiber/native', () => ({Canvas: jest.fn()}));
 
@@ -72,6 +73,24 @@ it('renders on demand in the foreground and never in the background', async () =
 
   changeAppState('active');
   expect(queryCanvas()).toHaveProp('frameloop', 'demand');
+});
+
+it('does not re-render Canvas during a drag', async () => {
+  // Subscribes to every ancestor context, as the real Canvas does.
+  const ContextBridge = jest.fn(function ContextBridgeStub() {
+    useContextBridge();
+    return null;
+  });
+  Canvas.mockImplementation(() => (
+    <FiberProvider>
+      <ContextBridge />
+    </FiberProvider>
+  ));
+  await openRange();
+
+  await moveSlider('Face angle', [44, 46, 48]);
+
+  expect(ContextBridge).toHaveBeenCalledTimes(1);
 });
 
 it('shows the unavailable state when GL fails', async () => {

@@ -48,7 +48,7 @@ it('contains the scenery, the arcs and the tracer, and no ghost by default', asy
   expect(new Set(getMeshes(renderer).map(mesh => mesh.name))).toEqual(
     new Set([
       'sky',
-      'cloud',
+      'clouds',
       'hills',
       'ground',
       'trees',

@@ -19,7 +19,7 @@ export const ColorMesh = memo(function ColorMeshView({
   ...meshProps
 }: ColorMeshProps) {
   return (
-    <mesh {...meshProps} frustumCulled={false}>
+    <mesh {...meshProps} frustumCulled={false} matrixAutoUpdate={false}>
       <meshBasicMaterial
         vertexColors
         transparent
