@@ -166,3 +166,25 @@ test('shows the face angle field without scrolling at 320×568', async ({
 
   await expect(getField(page, 'Face angle')).toBeInViewport({ratio: 0.6});
 });
+
+for (const viewport of [
+  {width: 320, height: 568},
+  {width: 390, height: 844},
+]) {
+  test(`truncates no chip of the Side chart at width ${viewport.width}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await openApp(page);
+    await pressControls(page, 'Side', '7-Iron');
+
+    const overflowWidths = await page
+      .getByLabel('Side view')
+      .getByText(/Apex|Carry|Descent/)
+      .evaluateAll(chips =>
+        chips.map(chip => chip.scrollWidth - chip.clientWidth),
+      );
+
+    expect(Math.max(...overflowWidths)).toBe(0);
+  });
+}

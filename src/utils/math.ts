@@ -20,7 +20,7 @@ export function snapToRange(value: number, range: NumericRange): number {
 /** The first item with the lowest score. items must not be empty. */
 export function findMinimum<Item>(
   items: readonly Item[],
-  getScore: (item: Item, index: number) => number,
+  getScore: (item: Item) => number,
 ): Item {
   const scores = items.map(getScore);
   return items[scores.indexOf(Math.min(...scores))]!;

@@ -23,10 +23,10 @@ export const ChartChip = memo(function ChartChipView({text}: ChartChipProps) {
   );
 });
 
-interface NoteChipsProps {
-  notes: string[];
+interface ChartChipsProps {
+  texts: string[];
 }
 
-export function NoteChips({notes}: NoteChipsProps) {
-  return notes.map(note => <ChartChip key={note} text={note} />);
+export function ChartChips({texts}: ChartChipsProps) {
+  return texts.map(text => <ChartChip key={text} text={text} />);
 }

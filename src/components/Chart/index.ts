@@ -1,5 +1,5 @@
 export {AxisLabels} from './AxisLabels';
-export {ChartChip, estimateChipWidth, NoteChips} from './ChartChip';
+export {ChartChip, estimateChipWidth, ChartChips} from './ChartChip';
 export {ChartFrame} from './ChartFrame';
 export {ChartLayer} from './ChartLayer';
 export {GhostTrace, ShotTrace} from './FlightTraces';

@@ -53,8 +53,8 @@ it('measures the curve figure from the start line', () => {
 });
 
 it.each([
-  ['imperial', /Apex 88 ftCarry 269 ydDescent 36°/],
-  ['metric', /Apex 27 mCarry 246 mDescent 36°/],
+  ['imperial', /Apex 88 ft · Carry 269 yd · Descent 36°/],
+  ['metric', /Apex 27 m · Carry 246 m · Descent 36°/],
 ])(
   'marks apex, carry and descent on the side chart in %s units',
   (units, expectedText) => {

@@ -10,14 +10,11 @@ import {findMinimum} from '@/utils/math';
 import {assertProperty, inputsArbitrary} from '../../support/arbitraries';
 import {createShot} from '../../support/shots';
 
-/** A chip is narrower than its box and has round ends, so a point this close to the edge counts as uncovered. */
-const EDGE_TOLERANCE = 3;
-
-function layOutChips(inputs, ghostInputs, size, notes) {
+function layOutChips(inputs, ghostInputs, size, notes, currentIndices) {
   const [shot, ghost] = [createShot(inputs), createShot(ghostInputs)];
   const {toScreenPoint} = createSideScales(computeExtents(shot, ghost), size);
   const points = shot.result.points.map(toScreenPoint);
-  const layout = computeChipLayout(
+  const {groups, candidateIndices} = computeChipLayout(
     {
       size,
       shotPoints: points,
@@ -25,13 +22,15 @@ function layOutChips(inputs, ghostInputs, size, notes) {
       apexPoint: findMinimum(points, point => point.y),
       landingPoint: points.at(-1),
     },
-    notes,
+    {apex: 'Apex 88 ft', carry: 'Carry 269 yd', descent: 'Descent 36°', notes},
+    currentIndices,
   );
-  return {points, boxes: Object.values(layout).filter(box => box !== null)};
+  return {points, candidateIndices, boxes: groups.map(({box}) => box)};
 }
 
 describe.each([
   {width: 294, height: 140},
+  {width: 334, height: 185},
   {width: 364, height: 191},
   {width: 538, height: 392},
 ])('in a $width × $height chart', size => {
@@ -40,8 +39,8 @@ describe.each([
       const {points, boxes} = layOutChips(inputs, ghostInputs, size, []);
 
       expect(
-        boxes.map(box => countCoveredPoints(box, points, -EDGE_TOLERANCE)),
-      ).toEqual([0, 0, 0]);
+        boxes.filter(box => countCoveredPoints(box, points, 0) > 0),
+      ).toEqual([]);
     });
   });
 
@@ -69,4 +68,31 @@ describe.each([
       expect(boxes.filter(box => !isBoxInside(box, size))).toEqual([]);
     });
   });
+});
+
+it('keeps the value chips in one position in a short chart', () => {
+  const size = {width: 294, height: 140};
+  const expectedBoxes = layOutChips({}, {}, size, []).boxes;
+
+  assertProperty(inputsArbitrary, inputs => {
+    expect(layOutChips(inputs, {}, size, []).boxes).toEqual(expectedBoxes);
+  });
+});
+
+it('never returns the chips to a position within three steps of a sweep of loftDeg', () => {
+  const pairIndices = [];
+  let candidateIndices;
+  for (let loftDeg = 2; loftDeg <= 64; loftDeg += 0.5) {
+    ({candidateIndices} = layOutChips(
+      {loftDeg, faceDeg: 1},
+      {},
+      {width: 364, height: 191},
+      [],
+      candidateIndices,
+    ));
+    pairIndices.push(candidateIndices.pair);
+  }
+
+  // Matches an index, up to three others, then the first again.
+  expect(pairIndices.join('')).not.toMatch(/(\d)((?!\1)\d){1,3}\1/);
 });

@@ -14,6 +14,9 @@ import {useLegendViewModel} from './useLegendViewModel';
 
 const CHARTS = {top: TopDownChart, side: SideChart, '3d': RangeView};
 
+/** A narrower legend would alternate between one and two lines during a drag. */
+const MIN_WIDTH_FOR_ONE_LINE_LEGEND = 360;
+
 interface ChartPanelProps {
   size: Size;
 }
@@ -24,9 +27,14 @@ function CurrentChart({size}: ChartPanelProps) {
   return <Chart {...chartProps} size={size} />;
 }
 
-function CurrentLegend() {
+function CurrentLegend({size}: ChartPanelProps) {
   const legendProps = useLegendViewModel();
-  return <GhostLegend {...legendProps} />;
+  return (
+    <GhostLegend
+      {...legendProps}
+      isStacked={size.width < MIN_WIDTH_FOR_ONE_LINE_LEGEND}
+    />
+  );
 }
 
 export function ChartPanel({size}: ChartPanelProps) {
@@ -37,7 +45,7 @@ export function ChartPanel({size}: ChartPanelProps) {
           <CurrentChart size={size} />
         </View>
         <View style={styles.legend}>
-          <CurrentLegend />
+          <CurrentLegend size={size} />
         </View>
         <PinButton />
       </Panel>

@@ -28,6 +28,8 @@ interface GhostLegendProps {
   units: Units;
   /** Shown when ghost is null. */
   placeholder?: string;
+  /** Always puts the difference on a second line, instead of only when it does not fit. */
+  isStacked?: boolean;
 }
 
 /** "Ghost: Fade", or "Ghost: Driver Fade" beside a shot with another club. */
@@ -44,6 +46,7 @@ export function GhostLegend({
   ghost,
   units,
   placeholder,
+  isStacked = false,
 }: GhostLegendProps) {
   const differenceParts = ghost
     ? describeDifference(shot.result, ghost.result, units)
@@ -52,7 +55,9 @@ export function GhostLegend({
   return (
     <MemoView style={styles.legend}>
       {DASH_SAMPLE}
-      <MemoView accessible style={styles.texts}>
+      <MemoView
+        accessible
+        style={isStacked ? styles.stackedTexts : styles.texts}>
         <Text variant="caption" style={styles.text} color="ghost">
           {ghost ? describeGhost(ghost, shot) : placeholder}
         </Text>

@@ -19,5 +19,6 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
   },
+  stackedTexts: {flex: 1},
   difference: {flexDirection: 'row', gap: spacing.xs},
 });

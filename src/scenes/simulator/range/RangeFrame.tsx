@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {ChartFrame, NoteChips, type ShotChartProps} from '@/components/Chart';
+import {ChartFrame, ChartChips, type ShotChartProps} from '@/components/Chart';
 import {MemoView} from '@/components/MemoView';
 import {describeFinish} from '@/features/shot';
 import {translate} from '@/i18n';
@@ -35,7 +35,7 @@ export function RangeFrame({
       {children}
       <DistanceMarkers {...framing} shot={shot} ghost={ghost} />
       <MemoView style={styles.notes}>
-        <NoteChips notes={notes} />
+        <ChartChips texts={notes} />
       </MemoView>
     </ChartFrame>
   );

@@ -13,7 +13,8 @@ import type {Size} from '@/types/geometry';
 import type {Units} from '@/types/settings';
 import {createSideScales, MARGIN, type SideExtents} from './scales';
 
-const MIN_HEIGHT_TICK_SPACING = 30;
+const MIN_HEIGHT_TICK_SPACING = 22;
+const MAX_HEIGHT_TICK_COUNT = 7;
 const MIN_DISTANCE_TICK_SPACING = 40;
 
 const MemoRect = memo(Rect);
@@ -49,7 +50,7 @@ export const SideGrid = memo(function SideGridView({
     heightScale,
     extents.heightM,
     heightUnit,
-    MIN_HEIGHT_TICK_SPACING,
+    Math.max(MIN_HEIGHT_TICK_SPACING, size.height / MAX_HEIGHT_TICK_COUNT),
   ).map(({value, valueM}) => ({
     label: `${value} ${heightUnitText}`,
     position: heightScale(valueM),

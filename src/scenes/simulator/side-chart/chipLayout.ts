@@ -1,28 +1,39 @@
 import {estimateChipWidth} from '@/components/Chart';
 import {sizes, spacing} from '@/theme';
 import type {Box, Size} from '@/types/geometry';
-import {findMinimum} from '@/utils/math';
 import {
   CHIP_GAP,
-  computeCoverCost,
+  choosePlacement,
   createBox,
-  findFreeBox,
   type SideDrawing,
-} from './freeSpace';
+} from './placement';
 import {MARGIN} from './scales';
 
 // Each width fits the longest value, so that a chip does not move when its text changes.
-const APEX_CHIP: Size = {width: 80, height: sizes.chartChip};
+const APEX_CHIP: Size = {width: 84, height: sizes.chartChip};
 const VALUE_CHIP: Size = {width: 88, height: sizes.chartChip};
 const ROW: Size = {...VALUE_CHIP, width: 2 * VALUE_CHIP.width + CHIP_GAP};
 const COLUMN: Size = {...VALUE_CHIP, height: 2 * VALUE_CHIP.height + CHIP_GAP};
+const ROW_PITCH = sizes.chartChip + CHIP_GAP;
 const APEX_CHIP_DISTANCE = 6;
-/** The ghost points that the next position must uncover to be chosen; it keeps the chips near the flight. */
-const COST_PER_RANK = 5;
+/** In a shorter chart, chips beside the flight would cover it or change position during most drags. */
+const MIN_HEIGHT_FOR_CHIPS_ON_FLIGHT = 185;
 
-/** The row or column in which the carry and descent chips together cover the least. */
-function findPairBox(apexBox: Box, drawing: SideDrawing): Box {
-  const {size, apexPoint, landingPoint} = drawing;
+export interface ChipTexts {
+  apex: string;
+  carry: string;
+  descent: string;
+  notes: string[];
+}
+
+/** The candidate position of each group of chips that has several. */
+export const INITIAL_CANDIDATE_INDICES = {pair: 0, notes: 0};
+
+/** The positions of the carry and descent chips. */
+function createPairCandidates(
+  {size, apexPoint, landingPoint}: SideDrawing,
+  apexBox: Box,
+): Box[] {
   const groundY = landingPoint.y - CHIP_GAP;
   // A flight descends more steeply than it climbs, so the space beneath it is centered past its middle.
   const beneathFlightX = MARGIN.left + 0.55 * (landingPoint.x - MARGIN.left);
@@ -31,66 +42,88 @@ function findPairBox(apexBox: Box, drawing: SideDrawing): Box {
     spacing.sm +
     COLUMN.width / 2;
 
-  return findMinimum(
-    [
-      createBox(ROW, {x: beneathFlightX, y: groundY}, size),
-      createBox(COLUMN, {x: apexPoint.x, y: groundY}, size),
-      createBox(COLUMN, {x: beyondFlightX, y: groundY}, size),
-      createBox(ROW, {x: apexPoint.x, y: apexBox.top - CHIP_GAP}, size),
-      createBox(COLUMN, {x: size.width, y: 0}, size),
-      createBox(COLUMN, {x: 0, y: 0}, size),
-    ],
-    (box, index) =>
-      computeCoverCost(box, [apexBox], drawing) + index * COST_PER_RANK,
-  );
+  return [
+    createBox(ROW, {x: beneathFlightX, y: groundY}, size),
+    createBox(COLUMN, {x: apexPoint.x, y: groundY}, size),
+    createBox(COLUMN, {x: beyondFlightX, y: groundY}, size),
+    createBox(ROW, {x: apexPoint.x, y: apexBox.top - CHIP_GAP}, size),
+    createBox(COLUMN, {x: size.width, y: 0}, size),
+    createBox(COLUMN, {x: 0, y: 0}, size),
+  ];
 }
 
-function findNotesBox(
+function createNotesCandidates(
+  {size, apexPoint, landingPoint}: SideDrawing,
   notes: string[],
-  occupiedBoxes: Box[],
-  drawing: SideDrawing,
-): Box {
+  hasTopRow: boolean,
+): Box[] {
   const notesSize = {
     width: Math.max(...notes.map(estimateChipWidth)),
-    height: notes.length * (sizes.chartChip + CHIP_GAP) - CHIP_GAP,
+    height: notes.length * ROW_PITCH - CHIP_GAP,
   };
-  const topCornerBoxes = [0, drawing.size.width].map(x =>
-    createBox(notesSize, {x, y: 0}, drawing.size),
-  );
-  return findFreeBox(topCornerBoxes, occupiedBoxes, drawing);
+  const cornerY = (notes.length + (hasTopRow ? 1 : 0)) * ROW_PITCH;
+  const cornerAnchors = [0, size.width].map(x => ({x, y: cornerY}));
+  const groundAnchors = [apexPoint.x, size.width].map(x => ({
+    x,
+    y: landingPoint.y - CHIP_GAP,
+  }));
+  const anchors = hasTopRow
+    ? [...groundAnchors, ...cornerAnchors]
+    : [...cornerAnchors, ...groundAnchors];
+  return anchors.map(anchor => createBox(notesSize, anchor, size));
 }
 
-/** Positions the chips clear of each other, of the shot and, where possible, of the ghost. */
-export function computeChipLayout(drawing: SideDrawing, notes: string[]) {
+/** Groups the chips in boxes. currentIndices is the candidateIndices of the previous layout. */
+export function computeChipLayout(
+  drawing: SideDrawing,
+  {apex, carry, descent, notes}: ChipTexts,
+  currentIndices = INITIAL_CANDIDATE_INDICES,
+) {
   const {size, apexPoint} = drawing;
-  const apexBox = createBox(
-    APEX_CHIP,
-    {x: apexPoint.x, y: apexPoint.y - APEX_CHIP_DISTANCE},
-    size,
-  );
+  const groups: {box: Box; texts: string[]}[] = [];
+  const candidateIndices = {...INITIAL_CANDIDATE_INDICES};
 
-  // The two chips take opposite corners of the pair's box. In a small chart, one that covers the shot there moves elsewhere.
-  const {left, top, width, height} = findPairBox(apexBox, drawing);
-  const descentBox = findFreeBox(
-    [
-      {
-        ...VALUE_CHIP,
-        left: left + width - VALUE_CHIP.width,
-        top: top + height - VALUE_CHIP.height,
-      },
-    ],
-    [apexBox],
-    drawing,
-  );
-  const carryBox = findFreeBox(
-    [{...VALUE_CHIP, left, top}],
-    [apexBox, descentBox],
-    drawing,
-  );
-  const notesBox =
-    notes.length === 0
-      ? null
-      : findNotesBox(notes, [apexBox, carryBox, descentBox], drawing);
+  function addMovableGroup(
+    name: keyof typeof candidateIndices,
+    candidates: Box[],
+    texts: string[],
+  ) {
+    const {box, candidateIndex} = choosePlacement(
+      candidates,
+      currentIndices[name],
+      groups.map(group => group.box),
+      drawing,
+    );
+    groups.push({box, texts});
+    candidateIndices[name] = candidateIndex;
+  }
 
-  return {apexBox, carryBox, descentBox, notesBox};
+  const hasTopRow = size.height < MIN_HEIGHT_FOR_CHIPS_ON_FLIGHT;
+  if (hasTopRow) {
+    // The auto-scale leaves this row free above the highest flight.
+    const width = size.width - MARGIN.left - MARGIN.right;
+    groups.push({
+      box: {left: MARGIN.left, top: CHIP_GAP, width, height: sizes.chartChip},
+      texts: [[apex, carry, descent].join(' · ')],
+    });
+  } else {
+    const apexBox = createBox(
+      APEX_CHIP,
+      {x: apexPoint.x, y: apexPoint.y - APEX_CHIP_DISTANCE},
+      size,
+    );
+    groups.push({box: apexBox, texts: [apex]});
+    addMovableGroup('pair', createPairCandidates(drawing, apexBox), [
+      carry,
+      descent,
+    ]);
+  }
+  if (notes.length > 0) {
+    addMovableGroup(
+      'notes',
+      createNotesCandidates(drawing, notes, hasTopRow),
+      notes,
+    );
+  }
+  return {groups, candidateIndices};
 }

@@ -1,11 +1,9 @@
 import {Circle, Defs, Line, LinearGradient, Path, Stop} from 'react-native-svg';
 import {
-  ChartChip,
   ChartFrame,
   ChartLayer,
   createTrace,
   GhostTrace,
-  NoteChips,
   type ShotChartProps,
   ShotTrace,
 } from '@/components/Chart';
@@ -14,9 +12,8 @@ import {translate} from '@/i18n';
 import {colors} from '@/theme';
 import {formatDistance, formatHeight, formatWholeAngle} from '@/utils/format';
 import {findMinimum} from '@/utils/math';
-import {ChipGroup} from './ChipGroup';
-import {computeChipLayout} from './chipLayout';
 import {createSideScales} from './scales';
+import {SideChips} from './SideChips';
 import {SideGrid} from './SideGrid';
 
 const ARC_GRADIENT = (
@@ -36,10 +33,6 @@ export function SideChart({shot, ghost, units, size, notes}: ShotChartProps) {
   const apexPoint = findMinimum(shotPoints, point => point.y);
   const trace = createTrace(shotPoints);
   const ghostPoints = ghost?.result.points.map(toScreenPoint) ?? [];
-  const {apexBox, carryBox, descentBox, notesBox} = computeChipLayout(
-    {size, shotPoints, ghostPoints, apexPoint, landingPoint: trace.landing},
-    notes,
-  );
 
   const apex = formatHeight(result.apexM, units);
   const carry = formatDistance(result.carryM, units);
@@ -74,20 +67,19 @@ export function SideChart({shot, ghost, units, size, notes}: ShotChartProps) {
         <ShotTrace {...trace} />
         <Circle cx={apexPoint.x} cy={apexPoint.y} r={3} fill={colors.text} />
       </ChartLayer>
-      <ChipGroup {...apexBox}>
-        <ChartChip text={translate('charts.apex', {height: apex})} />
-      </ChipGroup>
-      <ChipGroup {...carryBox}>
-        <ChartChip text={translate('charts.carry', {distance: carry})} />
-      </ChipGroup>
-      <ChipGroup {...descentBox}>
-        <ChartChip text={translate('charts.descent', {angle: descent})} />
-      </ChipGroup>
-      {notesBox && (
-        <ChipGroup {...notesBox}>
-          <NoteChips notes={notes} />
-        </ChipGroup>
-      )}
+      <SideChips
+        drawing={{
+          size,
+          shotPoints,
+          ghostPoints,
+          apexPoint,
+          landingPoint: trace.landing,
+        }}
+        apex={translate('charts.apex', {height: apex})}
+        carry={translate('charts.carry', {distance: carry})}
+        descent={translate('charts.descent', {angle: descent})}
+        notes={notes}
+      />
     </ChartFrame>
   );
 }

@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
-import {CHIP_GAP} from './freeSpace';
+import {CHIP_GAP} from './placement';
 
 export const styles = StyleSheet.create({
-  chipGroup: {
+  chipBox: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: CHIP_GAP,

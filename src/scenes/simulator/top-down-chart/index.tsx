@@ -6,7 +6,7 @@ import {
   createLinePath,
   createTrace,
   GhostTrace,
-  NoteChips,
+  ChartChips,
   type ShotChartProps,
 } from '@/components/Chart';
 import {createTopDownScales, TopDownPlot} from '@/components/TopDownPlot';
@@ -68,11 +68,11 @@ export function TopDownChart({
       </TopDownPlot>
       <ChipColumn side="left" isBottomUp={isLandingFar}>
         <DispersionCaption chartSize={size} />
-        {result.lateralM > 0 && <NoteChips notes={notes} />}
+        {result.lateralM > 0 && <ChartChips texts={notes} />}
       </ChipColumn>
       <ChipColumn side="right" isBottomUp={isLandingFar}>
         <ChartChip text={curveText} />
-        {result.lateralM <= 0 && <NoteChips notes={notes} />}
+        {result.lateralM <= 0 && <ChartChips texts={notes} />}
       </ChipColumn>
     </ChartFrame>
   );
