@@ -47,15 +47,13 @@ it('contains the scenery, the arcs and the tracer, and no ghost by default', asy
 
   expect(new Set(getMeshes(renderer).map(mesh => mesh.name))).toEqual(
     new Set([
-      'sky',
-      'clouds',
-      'hills',
+      'backdrop',
       'ground',
       'trees',
       'flags',
       'poles',
-      'lamp',
-      'distanceArc',
+      'lamps',
+      'distanceArcs',
       'shadow',
       'heightFill',
       'tracer',
@@ -74,6 +72,25 @@ it('draws only alternate segments of the ghost', async () => {
     attributes.position.count / verticesPerSection / 2,
   );
 });
+
+it.each([
+  [{clubId: 'sw'}, 3],
+  [{clubId: 'lw', loftDeg: 18, ballSpeedMph: 200, spinRpm: 1000}, 14],
+])(
+  'after a change to %j, draws %d distance arcs',
+  async (inputs, expectedCount) => {
+    const renderer = await renderScene(SLICE);
+    // Ten segments of three quads.
+    const indicesPerArc = 10 * 3 * 6;
+
+    await renderer.drawFrame(createShot(inputs));
+
+    expect(
+      getMesh(renderer, 'distanceArcs').geometry.drawRange.count /
+        indicesPerArc,
+    ).toBe(expectedCount);
+  },
+);
 
 it('moves the tracer and the ball to the landing point of a changed shot', async () => {
   const renderer = await renderScene(createShot());

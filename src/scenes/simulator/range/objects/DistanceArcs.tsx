@@ -8,21 +8,23 @@ import {type SceneState, useSceneSelector} from '../sceneState';
 import {RENDER_ORDER} from './renderOrder';
 
 const ARC_GRADIENT = createLineGradient(0.9, colors.text, 0.42);
+/** Arcs at the shortest interval up to 500 yd, which exceeds the longest possible flight. */
+const MAX_ARC_COUNT = 20;
 
 const selectDistancesM = ({markers}: SceneState) =>
   markers.map(marker => marker.distanceM);
 
 export function DistanceArcs() {
-  return useSceneSelector(useShallow(selectDistancesM)).map(distanceM => {
-    const points = getArcPoints(distanceM).map(toWorldPoint);
-    return (
-      <Ribbon
-        key={distanceM}
-        name="distanceArc"
-        selectPoints={() => points}
-        gradient={ARC_GRADIENT}
-        renderOrder={RENDER_ORDER.groundMarking}
-      />
-    );
-  });
+  const arcs = useSceneSelector(useShallow(selectDistancesM)).map(distanceM =>
+    getArcPoints(distanceM).map(toWorldPoint),
+  );
+  return (
+    <Ribbon
+      name="distanceArcs"
+      selectLines={() => arcs}
+      maxLineCount={MAX_ARC_COUNT}
+      gradient={ARC_GRADIENT}
+      renderOrder={RENDER_ORDER.groundMarking}
+    />
+  );
 }

@@ -1,7 +1,11 @@
+import {Vector3} from 'three';
+import {mergeGeometries} from 'three/addons/utils/BufferGeometryUtils.js';
 import {rangeColors} from '@/theme';
 import {toWorldPoint} from '../camera';
-import {Dot} from '../primitives/Dot';
+import {ColorMesh} from '../primitives/ColorMesh';
+import {createDiscGeometry} from '../primitives/geometry';
 import {PolygonMesh} from '../primitives/PolygonMesh';
+import {useGeometry} from '../primitives/useGeometry';
 import {createPyramid, getTreeLineOffsetM, type GradientStop} from '../scenery';
 import {RENDER_ORDER} from './renderOrder';
 
@@ -23,15 +27,27 @@ const LAMP_POSITIONS = POLE_BASES.map(base =>
   toWorldPoint({...base, z: LAMP_HEIGHT_M}),
 );
 
+/** offset is the radius in meters. */
 const LAMP_GRADIENT: GradientStop[] = [
   {offset: 0, color: rangeColors.floodlight, opacity: 1},
-  {offset: 1.4, color: rangeColors.floodlight, opacity: 1},
-  {offset: 2.6, color: rangeColors.floodlight, opacity: 0.35},
-  {offset: 5, color: rangeColors.floodlight, opacity: 0.12},
-  {offset: 11, color: rangeColors.floodlight, opacity: 0},
+  {offset: 1.1, color: rangeColors.floodlight, opacity: 1},
+  {offset: 2, color: rangeColors.floodlight, opacity: 0.35},
+  {offset: 4, color: rangeColors.floodlight, opacity: 0.12},
+  {offset: 9, color: rangeColors.floodlight, opacity: 0},
 ];
 
+/** A disc that faces the tee. */
+function createLampGeometry({x, y, z}: Vector3) {
+  return createDiscGeometry(LAMP_GRADIENT)
+    .lookAt(new Vector3(-x, -y, -z))
+    .translate(x, y, z);
+}
+
 export function Floodlights() {
+  const lampGeometry = useGeometry(() =>
+    mergeGeometries(LAMP_POSITIONS.map(createLampGeometry)),
+  );
+
   return (
     <>
       <PolygonMesh
@@ -41,15 +57,11 @@ export function Floodlights() {
         hasFog
         hasDepth
       />
-      {LAMP_POSITIONS.map((position, index) => (
-        <Dot
-          key={index}
-          name="lamp"
-          selectPosition={() => position}
-          gradient={LAMP_GRADIENT}
-          renderOrder={RENDER_ORDER.glow}
-        />
-      ))}
+      <ColorMesh
+        name="lamps"
+        geometry={lampGeometry}
+        renderOrder={RENDER_ORDER.glow}
+      />
     </>
   );
 }

@@ -4,7 +4,7 @@ import {resampleFlight} from '../flightPath';
 import {Dot} from '../primitives/Dot';
 import {Ribbon} from '../primitives/Ribbon';
 import {createLineGradient} from '../scenery';
-import {type SceneState, useSceneSelector} from '../sceneState';
+import {useSceneSelector} from '../sceneState';
 import {RENDER_ORDER} from './renderOrder';
 
 const LANDING_RING_RADIUS = 3.4;
@@ -19,8 +19,6 @@ export function GhostTracer() {
   if (ghost === null) {
     return null;
   }
-  const selectPoints = ({camera}: SceneState) =>
-    resampleFlight(ghost.result.points, camera);
   const landingPoint = toWorldPoint(ghost.result.landingPoint);
 
   return (
@@ -28,7 +26,9 @@ export function GhostTracer() {
       <Ribbon
         name="ghost"
         isDashed
-        selectPoints={selectPoints}
+        selectLines={({camera}) => [
+          resampleFlight(ghost.result.points, camera),
+        ]}
         gradient={LINE_GRADIENT}
         renderOrder={RENDER_ORDER.ghost}
       />

@@ -47,14 +47,14 @@ export function Tracer() {
     <>
       <Ribbon
         name="shadow"
-        selectPoints={selectShadowPoints}
+        selectLines={state => [selectShadowPoints(state)]}
         gradient={SHADOW_GRADIENT}
         renderOrder={RENDER_ORDER.groundMarking}
       />
       <HeightFill selectPoints={selectPoints} />
       <Ribbon
         name="tracer"
-        selectPoints={selectPoints}
+        selectLines={state => [selectPoints(state)]}
         gradient={TRACER_GRADIENT}
         renderOrder={RENDER_ORDER.tracer}
       />

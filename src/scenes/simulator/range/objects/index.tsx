@@ -1,5 +1,5 @@
 import {type SceneStore, SceneStoreContext} from '../sceneState';
-import {Clouds} from './Clouds';
+import {Backdrop} from './Backdrop';
 import {DistanceArcs} from './DistanceArcs';
 import {Flags} from './Flags';
 import {Floodlights} from './Floodlights';
@@ -7,8 +7,6 @@ import {Fog} from './Fog';
 import {FrameRenderer} from './FrameRenderer';
 import {GhostTracer} from './GhostTracer';
 import {Ground} from './Ground';
-import {Hills} from './Hills';
-import {Sky} from './Sky';
 import {Tracer} from './Tracer';
 import {Trees} from './Trees';
 
@@ -21,9 +19,7 @@ export function RangeScene({store}: RangeSceneProps) {
     <SceneStoreContext value={store}>
       <FrameRenderer />
       <Fog />
-      <Sky />
-      <Clouds />
-      <Hills />
+      <Backdrop />
       <Ground />
       <Trees />
       <Flags />

@@ -1,11 +1,10 @@
 import {useRef} from 'react';
-import {type Object3D, Vector3} from 'three';
-import {toRadians} from '@/utils/math';
+import type {Object3D, Vector3} from 'three';
 import {getDepthM, getMetersPerPoint} from '../camera';
 import type {GradientStop} from '../scenery';
 import {type SceneSelector, useSceneFrame} from '../sceneState';
 import {ColorMesh, type MeshProps} from './ColorMesh';
-import {createRadialGeometry} from './geometry';
+import {createDiscGeometry} from './geometry';
 import {useGeometry} from './useGeometry';
 
 interface DotProps extends MeshProps {
@@ -14,20 +13,10 @@ interface DotProps extends MeshProps {
   gradient: GradientStop[];
 }
 
-function getDiscPoint(angleDeg: number, radius: number): Vector3 {
-  return new Vector3(
-    Math.cos(toRadians(angleDeg)),
-    Math.sin(toRadians(angleDeg)),
-    0,
-  ).multiplyScalar(radius);
-}
-
 /** A disc of constant screen size that faces the camera. */
 export function Dot({selectPosition, gradient, ...meshProps}: DotProps) {
   const objectRef = useRef<Object3D>(null);
-  const geometry = useGeometry(() =>
-    createRadialGeometry(gradient, getDiscPoint),
-  );
+  const geometry = useGeometry(() => createDiscGeometry(gradient));
 
   useSceneFrame(state => {
     const {camera} = state;

@@ -3,8 +3,9 @@ import {
   BufferGeometry,
   Color,
   Float32BufferAttribute,
-  type Vector3,
+  Vector3,
 } from 'three';
+import {toRadians} from '@/utils/math';
 import type {GradientStop, Polygon} from '../scenery';
 
 /** Triangulates each polygon as a fan. */
@@ -105,4 +106,15 @@ export function createRadialGeometry(
   const geometry = createStripGeometry(anglesDeg.length, gradient);
   setStripPositions(geometry, anglesDeg, gradient, getPosition);
   return geometry;
+}
+
+/** A disc in the xy plane; the offset of each stop is its radius. */
+export function createDiscGeometry(gradient: GradientStop[]): BufferGeometry {
+  return createRadialGeometry(gradient, (angleDeg, radius) =>
+    new Vector3(
+      Math.cos(toRadians(angleDeg)),
+      Math.sin(toRadians(angleDeg)),
+      0,
+    ).multiplyScalar(radius),
+  );
 }

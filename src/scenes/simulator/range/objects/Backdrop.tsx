@@ -1,9 +1,19 @@
 import {mergeGeometries} from 'three/addons/utils/BufferGeometryUtils.js';
 import {toRadians} from '@/utils/math';
 import {ColorMesh} from '../primitives/ColorMesh';
-import {createRadialGeometry} from '../primitives/geometry';
+import {
+  createPolygonGeometry,
+  createRadialGeometry,
+} from '../primitives/geometry';
 import {useGeometry} from '../primitives/useGeometry';
-import {type Cloud, CLOUDS, getCloudGradient, getSkyPoint} from '../scenery';
+import {
+  type Cloud,
+  CLOUDS,
+  getCloudGradient,
+  getSkyPoint,
+  HILL_POLYGONS,
+  SKY_GRADIENT,
+} from '../scenery';
 import {RENDER_ORDER} from './renderOrder';
 
 function createCloudGeometry(cloud: Cloud) {
@@ -17,15 +27,20 @@ function createCloudGeometry(cloud: Cloud) {
   );
 }
 
-export function Clouds() {
+/** The sky, the clouds and the hills, in that order in one draw call. */
+export function Backdrop() {
   const geometry = useGeometry(() =>
-    mergeGeometries(CLOUDS.map(createCloudGeometry)),
+    mergeGeometries([
+      createRadialGeometry(SKY_GRADIENT, getSkyPoint),
+      ...CLOUDS.map(createCloudGeometry),
+      createPolygonGeometry(HILL_POLYGONS),
+    ]),
   );
   return (
     <ColorMesh
-      name="clouds"
+      name="backdrop"
       geometry={geometry}
-      renderOrder={RENDER_ORDER.skyDetail}
+      renderOrder={RENDER_ORDER.backdrop}
     />
   );
 }
