@@ -146,16 +146,18 @@ for (const label of ['Face angle', 'Spin']) {
   });
 }
 
-test('keeps the active field above the keyboard when a tablet rotates', async ({
-  page,
-}) => {
+test('keeps the active field visible when a tablet rotates', async ({page}) => {
   await page.setViewportSize({width: 768, height: 1024});
   await openApp(page, 'keyboard');
-  await getField(page, 'Spin').click();
+  await getField(page, 'Face angle').click();
+  // Waits until the scroll has brought the field to the top.
+  await expect
+    .poll(async () => (await getField(page, 'Face angle').boundingBox()).y)
+    .toBeLessThan(94);
 
   await page.setViewportSize({width: 1024, height: 768});
 
-  await expectFieldAboveKeyboard(page, 'Spin');
+  await expectFieldAboveKeyboard(page, 'Face angle');
 });
 
 test('shows the face angle field without scrolling at 320×568', async ({
