@@ -1,24 +1,31 @@
 import type {FlightPoint} from '@/types/shot';
 
-/** Even, so that halving the samples keeps the first and the latest. */
-const MAX_SAMPLE_COUNT = 120;
+const MAX_SAMPLE_COUNT = 100;
 
-/** Collects positions at equal intervals without knowing the flight time: at MAX_SAMPLE_COUNT, it doubles the interval. */
-export function createTrajectoryRecorder() {
-  let samples: FlightPoint[] = [];
-  let stepsPerSample = 1;
+/** Records the position at every integration step in preallocated arrays. */
+export function createTrajectoryRecorder(maxStepCount: number) {
+  const xValues = new Float64Array(maxStepCount);
+  const yValues = new Float64Array(maxStepCount);
+  const zValues = new Float64Array(maxStepCount);
 
   return {
-    recordPosition(stepIndex: number, position: FlightPoint): void {
-      if (stepIndex % stepsPerSample !== 0) {
-        return;
-      }
-      samples.push({x: position.x, y: position.y, z: position.z});
-      if (samples.length > MAX_SAMPLE_COUNT) {
-        samples = samples.filter((_, index) => index % 2 === 0);
-        stepsPerSample *= 2;
-      }
+    recordPosition(stepIndex: number, {x, y, z}: FlightPoint): void {
+      xValues[stepIndex] = x;
+      yValues[stepIndex] = y;
+      zValues[stepIndex] = z;
     },
-    getSamples: () => samples,
+    /** Decimates the first stepCount positions to at most MAX_SAMPLE_COUNT, at equal intervals. */
+    getSamples(stepCount: number): FlightPoint[] {
+      const stride = Math.ceil(stepCount / MAX_SAMPLE_COUNT);
+      const samples: FlightPoint[] = [];
+      for (let index = 0; index < stepCount; index += stride) {
+        samples.push({
+          x: xValues[index]!,
+          y: yValues[index]!,
+          z: zValues[index]!,
+        });
+      }
+      return samples;
+    },
   };
 }
