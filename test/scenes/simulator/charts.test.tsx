@@ -53,12 +53,21 @@ it('measures the curve figure from the start line', () => {
 });
 
 it.each([
-  ['imperial', /Apex 88 ft · Carry 269 yd · Descent 36°/],
-  ['metric', /Apex 27 m · Carry 246 m · Descent 36°/],
+  ['imperial', 191, /Apex 88 ftCarry 269 ydDescent 36°/],
+  ['metric', 191, /Apex 27 mCarry 246 mDescent 36°/],
+  ['imperial', 140, /Apex 88 ft · Carry 269 yd · Descent 36°/],
+  ['metric', 140, /Apex 27 m · Carry 246 m · Descent 36°/],
 ])(
-  'marks apex, carry and descent on the side chart in %s units',
-  (units, expectedText) => {
-    render(<SideChart {...CHART_PROPS} units={units} shot={createShot()} />);
+  'marks apex, carry and descent on the side chart in %s units at a height of %d',
+  (units, height, expectedText) => {
+    render(
+      <SideChart
+        {...CHART_PROPS}
+        size={{...CHART_PROPS.size, height}}
+        units={units}
+        shot={createShot()}
+      />,
+    );
 
     expect(screen.getByRole('img')).toHaveTextContent(expectedText);
   },

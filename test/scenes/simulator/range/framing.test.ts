@@ -3,10 +3,8 @@ import {CLUB_IDS} from '@/constants/clubs';
 import {cameraReducer, DEFAULT_ORBIT, rotateCamera} from '@/data/redux/camera';
 import {projectPoint, toWorldPoint} from '@/scenes/simulator/range/camera';
 import {computeFraming} from '@/scenes/simulator/range/framing';
-import {
-  LABEL_HEIGHT,
-  layOutMarkers,
-} from '@/scenes/simulator/range/markers/layout';
+import {layOutMarkers} from '@/scenes/simulator/range/markers/layout';
+import {areBoxesOverlapping} from '@/utils/boxes';
 import {assertProperty, inputsArbitrary} from '../../../support/arbitraries';
 import {createShot} from '../../../support/shots';
 
@@ -81,10 +79,7 @@ it('never overlaps two marker labels', () => {
 
     const overlappingLabels = labels.filter(first =>
       labels.some(
-        second =>
-          first !== second &&
-          Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
-          Math.abs(first.y - second.y) < LABEL_HEIGHT,
+        second => first !== second && areBoxesOverlapping(first, second, 0),
       ),
     );
 

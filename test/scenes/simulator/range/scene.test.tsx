@@ -115,6 +115,23 @@ it('positions the ball near its apex at flightProgress 0.5', async () => {
   );
 });
 
+it('reuses the same geometries over 500 changes', async () => {
+  const ghost = createShot();
+  const renderer = await renderScene(SLICE, ghost);
+  const getGeometryIds = () =>
+    getMeshes(renderer).map(mesh => mesh.geometry.id);
+  const initialIds = getGeometryIds();
+
+  for (let index = 0; index < 500; index += 1) {
+    await renderer.drawFrame(
+      createShot({faceDeg: (index % 81) / 2 - 20}),
+      ghost,
+    );
+  }
+
+  expect(getGeometryIds()).toEqual(initialIds);
+});
+
 it('leaves no undisposed geometry outside the scene after 500 changes', async () => {
   const renderer = await renderScene(SLICE);
   const undisposedGeometries = new Set();
