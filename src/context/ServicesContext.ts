@@ -1,12 +1,9 @@
-import {createContext, useContext} from 'react';
+import {createContext} from 'react';
 import type {Services} from '@/services/types';
+import {useRequiredContext} from '@/utils/useRequiredContext';
 
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
-  if (services === null) {
-    throw new Error('useServices requires a ServicesContext ancestor');
-  }
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesContext');
 }

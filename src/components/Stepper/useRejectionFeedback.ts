@@ -1,12 +1,12 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {
   useSharedValue,
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import {translate} from '@/i18n';
 import {announceText} from '@/utils/accessibility';
-import {useLatestRef} from '@/utils/useLatestRef';
 import type {StepperProps} from './types';
 
 const SHAKE_OFFSETS = [-7, 7, -4, 4, 0];
@@ -14,8 +14,7 @@ const SHAKE_STEP_DURATION_MS = 55;
 const HINT_DURATION_MS = 2500;
 
 /** The response to an invalid or out-of-range value: a shake, and the limits shown briefly and announced. */
-export function useRejectionFeedback(props: StepperProps) {
-  const propsRef = useLatestRef(props);
+export function useRejectionFeedback({range, formatValue}: StepperProps) {
   const [hint, setHint] = useState<{limits: string} | null>(null);
   const shakeOffset = useSharedValue(0);
 
@@ -26,8 +25,7 @@ export function useRejectionFeedback(props: StepperProps) {
     }
   }, [hint]);
 
-  const showRejection = useCallback(() => {
-    const {range, formatValue} = propsRef.current;
+  const showRejection = useLatestCallback(() => {
     const limits = translate('common.stepper.limits', {
       min: formatValue(range.min),
       max: formatValue(range.max),
@@ -41,7 +39,7 @@ export function useRejectionFeedback(props: StepperProps) {
         ),
       ),
     );
-  }, [propsRef, shakeOffset]);
+  });
 
   return {limitsHint: hint?.limits, shakeOffset, showRejection};
 }

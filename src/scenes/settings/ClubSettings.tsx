@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {View} from 'react-native';
 import {ClubPicker} from '@/components/ClubPicker';
 import {LabeledRow} from '@/components/LabeledRow';
@@ -16,8 +17,10 @@ export function ClubSettings({
   settings: {defaultClubId, driverClubSpeedMph, handedness, units},
   onChange,
 }: SettingsPanelProps) {
-  const {carryM} = simulateShot(
-    createClubInputs('driver', handedness, driverClubSpeedMph),
+  const {carryM} = useMemo(
+    () =>
+      simulateShot(createClubInputs('driver', handedness, driverClubSpeedMph)),
+    [handedness, driverClubSpeedMph],
   );
   const speedLabel = translate('settings.driverSpeed.label');
 

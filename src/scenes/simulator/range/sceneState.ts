@@ -1,7 +1,8 @@
 import {useFrame} from '@react-three/fiber/native';
-import {createContext, useContext, useState} from 'react';
+import {createContext, useState} from 'react';
 import {type StoreApi, useStore} from 'zustand';
 import type {Shot} from '@/types/shot';
+import {useRequiredContext} from '@/utils/useRequiredContext';
 import type {RangeFraming} from './framing';
 
 /** Everything that varies in the GL scene. Objects read it before each frame, so a change needs no React render. */
@@ -18,11 +19,7 @@ export type SceneSelector<Value> = (state: SceneState) => Value;
 export const SceneStoreContext = createContext<SceneStore | null>(null);
 
 export function useSceneStore(): SceneStore {
-  const store = useContext(SceneStoreContext);
-  if (store === null) {
-    throw new Error('useSceneStore requires a SceneStoreContext ancestor');
-  }
-  return store;
+  return useRequiredContext(SceneStoreContext, 'SceneStoreContext');
 }
 
 /** Re-renders when the selected value changes; for adding and removing objects. */

@@ -1,6 +1,6 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type {Shot} from '@/types/shot';
-import {useLatestRef} from '@/utils/useLatestRef';
 
 /** Playback runs at twice real time. */
 const PLAYBACK_MS_PER_FLIGHT_S = 500;
@@ -9,7 +9,6 @@ const PLAYBACK_MS_PER_FLIGHT_S = 500;
 export function usePlayback(shot: Shot, isEnabled: boolean) {
   const [playingShot, setPlayingShot] = useState<Shot | null>(null);
   const [progress, setProgress] = useState(0);
-  const shotRef = useLatestRef(shot);
   const isPlaying = isEnabled && playingShot === shot && progress < 1;
 
   if (playingShot && !isPlaying) {
@@ -33,9 +32,9 @@ export function usePlayback(shot: Shot, isEnabled: boolean) {
   return {
     isPlaying,
     flightProgress: isPlaying ? progress : 1,
-    onToggle: useCallback(() => {
+    onToggle: useLatestCallback(() => {
       setProgress(0);
-      setPlayingShot(current => (current ? null : shotRef.current));
-    }, [shotRef]),
+      setPlayingShot(current => (current ? null : shot));
+    }),
   };
 }

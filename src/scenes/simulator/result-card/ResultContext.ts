@@ -1,6 +1,7 @@
-import {createContext, useContext} from 'react';
+import {createContext} from 'react';
 import type {Units} from '@/types/settings';
 import type {Shot} from '@/types/shot';
+import {useRequiredContext} from '@/utils/useRequiredContext';
 
 export interface DisplayedResult {
   shot: Shot;
@@ -10,9 +11,5 @@ export interface DisplayedResult {
 export const ResultContext = createContext<DisplayedResult | null>(null);
 
 export function useDisplayedResult(): DisplayedResult {
-  const displayedResult = useContext(ResultContext);
-  if (displayedResult === null) {
-    throw new Error('useDisplayedResult requires a ResultContext ancestor');
-  }
-  return displayedResult;
+  return useRequiredContext(ResultContext, 'ResultContext');
 }

@@ -3,7 +3,7 @@ import {getMetersPerPoint, type RangeCamera} from '../camera';
 import type {GradientStop} from '../scenery';
 import {type SceneSelector, useSceneFrame, useSceneStore} from '../sceneState';
 import {ColorMesh, type MeshProps} from './ColorMesh';
-import {createStripGeometry} from './geometry';
+import {createStripGeometry, setStripPositions} from './geometry';
 import {useGeometry} from './useGeometry';
 
 interface RibbonProps extends MeshProps {
@@ -15,38 +15,22 @@ interface RibbonProps extends MeshProps {
   isDashed?: boolean;
 }
 
-/** Writes into positions one vertex per gradient stop across each point, perpendicular to the line and to the line of sight. */
-function writeVertices(
-  positions: ArrayLike<number>,
-  lines: Vector3[][],
-  gradient: GradientStop[],
-  camera: RangeCamera,
-): void {
+/** Each point with its normal: perpendicular to the line and to the line of sight, and one screen point long. */
+function computeSections(points: Vector3[], camera: RangeCamera) {
   const metersPerPoint = getMetersPerPoint(camera);
   const viewVector = new Vector3();
-  const normal = new Vector3();
-  const vertex = new Vector3();
-  let arrayIndex = 0;
 
-  for (const points of lines) {
-    points.forEach((center, index) => {
-      viewVector.subVectors(center, camera.perspectiveCamera.position);
-      normal
-        .subVectors(
-          points[Math.min(index + 1, points.length - 1)]!,
-          points[Math.max(index - 1, 0)]!,
-        )
-        .cross(viewVector)
-        .setLength(metersPerPoint * viewVector.length());
-      for (const {offset} of gradient) {
-        vertex
-          .copy(center)
-          .addScaledVector(normal, offset)
-          .toArray(positions, arrayIndex);
-        arrayIndex += 3;
-      }
-    });
-  }
+  return points.map((center, index) => {
+    viewVector.subVectors(center, camera.perspectiveCamera.position);
+    const normal = new Vector3()
+      .subVectors(
+        points[Math.min(index + 1, points.length - 1)]!,
+        points[Math.max(index - 1, 0)]!,
+      )
+      .cross(viewVector)
+      .setLength(metersPerPoint * viewVector.length());
+    return {center, normal};
+  });
 }
 
 /** Lines of constant screen width that face the camera, in one draw call. GL lines are one pixel wide on most phones. */
@@ -73,9 +57,14 @@ export function Ribbon({
 
   useSceneFrame(state => {
     const lines = selectLines(state);
-    const positions = geometry.getAttribute('position');
-    writeVertices(positions.array, lines, gradient, state.camera);
-    positions.needsUpdate = true;
+    const vertex = new Vector3();
+    setStripPositions(
+      geometry,
+      lines.flatMap(points => computeSections(points, state.camera)),
+      gradient,
+      ({center, normal}, offset) =>
+        vertex.copy(center).addScaledVector(normal, offset),
+    );
     geometry.setDrawRange(
       0,
       (geometry.index!.count / maxLineCount) * lines.length,
