@@ -93,11 +93,11 @@ export function suggestCorrections(missInputs: ShotInputs): Correction[] {
       !earlierInputs.some(inputs => haveEqualAngles(inputs, candidate.inputs))
     );
   });
-  const recommended = corrections.find(isStraight);
-  return recommended
+  const straightCorrection = corrections.find(isStraight);
+  return straightCorrection
     ? [
-        recommended,
-        ...corrections.filter(correction => correction !== recommended),
+        straightCorrection,
+        ...corrections.filter(correction => correction !== straightCorrection),
       ]
     : corrections;
 }

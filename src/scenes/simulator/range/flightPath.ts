@@ -5,9 +5,14 @@ import {type RangeCamera, toWorldPoint} from './camera';
 /** Odd, so that a dashed line begins and ends with a dash. */
 const SEGMENT_COUNT = 55;
 
-/** The angle that the line of sight from eye sweeps between the first point and each point. */
-function getCumulativeAnglesRad(points: Vector3[], eye: Vector3): number[] {
-  const directions = points.map(point => point.clone().sub(eye).normalize());
+/** The angle that the line of sight from cameraPosition sweeps between the first point and each point. */
+function getCumulativeAnglesRad(
+  points: Vector3[],
+  cameraPosition: Vector3,
+): number[] {
+  const directions = points.map(point =>
+    point.clone().sub(cameraPosition).normalize(),
+  );
   let totalAngleRad = 0;
   return directions.map((direction, index) => {
     totalAngleRad += direction.distanceTo(directions[Math.max(0, index - 1)]!);
